@@ -1,0 +1,8 @@
+import { createRoot } from 'react-dom/client';
+import { PhotoLightbox, type PhotoLightboxProps } from './PhotoLightbox';
+
+// The lightbox portals itself into the body, so its root needs no place there.
+const root = createRoot(document.createElement('div'));
+
+export const showLightbox = (props: PhotoLightboxProps | null) =>
+  root.render(props && <PhotoLightbox {...props} />);

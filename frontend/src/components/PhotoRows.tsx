@@ -1,0 +1,51 @@
+import { linkPaths } from '@work-photos/shared/sharePaths';
+import { PhotoTile, shapeOf, type TilePhoto } from './PhotoTile';
+
+export interface PhotoRowsProps {
+  token: string;
+  pass: string;
+  timeZone: string;
+  photos: TilePhoto[];
+  /** Of the whole link, and on the pages before this one. */
+  photoCount: number;
+  earlierCount: number;
+}
+
+const MOST_SHOWN_LARGE = 4;
+const MOST_IN_A_ROW = 10;
+
+export const PhotoRows = (props: PhotoRowsProps) => {
+  const { token, pass, timeZone, photos, photoCount, earlierCount } = props;
+  const paths = linkPaths(token);
+  const large = photoCount <= MOST_SHOWN_LARGE;
+  const last = photos.at(-1);
+  return (
+    <div
+      className="rows"
+      data-large={large || undefined}
+      data-token={token}
+      data-pass={pass}
+      data-count={photoCount}
+      data-earlier={earlierCount}
+    >
+      {photos.map((photo, index) => (
+        <PhotoTile
+          key={photo.id}
+          photo={photo}
+          number={earlierCount + index + 1}
+          href={paths.photo(photo.id)}
+          pass={pass}
+          timeZone={timeZone}
+          urgent={index === 0}
+          large={large}
+        />
+      ))}
+      {/* Unseen tiles fill the last row, so that it is as tall as the others. */}
+      {last &&
+        !large &&
+        Array.from({ length: MOST_IN_A_ROW }, (_, index) => (
+          <i key={index} style={shapeOf(last)} />
+        ))}
+    </div>
+  );
+};
