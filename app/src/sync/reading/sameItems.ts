@@ -1,0 +1,2 @@
+export const sameItems = <Item>(a: Item[], b: Item[]) =>
+  a.length === b.length && a.every((item, index) => item === b[index]);

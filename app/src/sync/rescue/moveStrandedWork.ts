@@ -1,0 +1,94 @@
+import { toIso } from '@work-photos/shared/durations';
+import { stampAfter } from '@work-photos/shared/rules/lastWriteWins';
+import { lastPhotoTime } from '../reading/createTimeline';
+import { baseSession } from '../reading/sessionFields';
+import type { Records } from '../records/openRecords';
+import type { PendingPhoto } from '../records/PendingPhotos';
+import { strandUnsentWork, unsentNotes } from './deletedSession';
+import { queuePastSession, unknownOrigin } from './recreateSession';
+
+// One file moves, in one step, so a kill leaves the photo in exactly one of the two sessions.
+const movePhoto = async (
+  { pending, outbox, device, clock }: Records,
+  photo: PendingPhoto,
+  sessionId: string,
+) => {
+  const stage = photo.stage === 'shot' ? 'shot' : 'photo';
+  const moved: PendingPhoto = {
+    ...photo,
+    photoId: device.newId(),
+    sessionId,
+    stage,
+    attempts: 0,
+    cause: null,
+  };
+  const caption = outbox
+    .changes(photo.sessionId, 'caption')
+    .filter(({ photoId }) => photoId === photo.photoId)
+    .pop();
+
+  await pending
+    .alone(moved.photoId, async () => {
+      await pending.put(moved);
+      if (caption) {
+        await outbox.add(sessionId, {
+          ...caption,
+          photoId: moved.photoId,
+          updatedAt: stampAfter(clock.now(), photo.takenAt),
+        });
+      }
+      pending.update(photo.photoId, { stage });
+      await device.files.remove(pending.file(photo, 'thumbnail'));
+      if (stage === 'shot')
+        await device.files.remove(pending.file(photo, 'photo'));
+      await device.files.move(
+        pending.file(photo, stage),
+        pending.file(moved, stage),
+      );
+    })
+    .catch(async (error: unknown) => {
+      await pending.remove(moved.photoId);
+      throw error;
+    });
+};
+
+/** Gives a deleted session's unsent photos and notes a new session, under new ids. */
+export const moveStrandedWork = async (records: Records, sessionId: string) => {
+  const { deleted, pending, outbox, device, clock } = records;
+  const stranded = deleted.stranded.get(sessionId);
+  if (!stranded)
+    throw new Error('This work has already been moved or discarded');
+  const newId =
+    stranded.movedTo && !deleted.has(stranded.movedTo)
+      ? stranded.movedTo
+      : device.newId();
+  await deleted.strand(sessionId, newId);
+
+  const notes = unsentNotes(records, sessionId);
+  const begun = baseSession(records, newId);
+  if (!begun) {
+    await queuePastSession(records, newId, {
+      origin: stranded.origin ?? unknownOrigin(records, sessionId),
+      notes: notes ?? '',
+      endedAt: lastPhotoTime(records, sessionId) ?? toIso(clock.now()),
+    });
+  } else if (notes && notes !== begun.notes) {
+    await outbox.add(newId, {
+      kind: 'notes',
+      value: notes,
+      base: null,
+      updatedAt: stampAfter(clock.now(), begun.notesUpdatedAt),
+    });
+  }
+
+  for (const { photoId } of pending.inSession(sessionId)) {
+    await pending.alone(photoId, async () => {
+      const photo = pending.get(photoId);
+      if (photo) await movePhoto(records, photo, newId);
+    });
+    await pending.remove(photoId);
+  }
+  await outbox.remove(outbox.inSession(sessionId));
+  await strandUnsentWork(records, sessionId);
+  return newId;
+};
