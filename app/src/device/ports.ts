@@ -31,6 +31,8 @@ export interface PhotoFile {
   part: PhotoPart;
 }
 
+export type ShotOwner = Pick<PhotoFile, 'userId' | 'sessionId'>;
+
 export interface ListedPhotoFile extends PhotoFile {
   bytes: number;
   modifiedAt: number;
@@ -56,7 +58,7 @@ export interface PhotoFiles {
   /** A URI that an image can show, until `release` is called. */
   open(file: PhotoFile): Promise<{ uri: string; release(): void }>;
   freeBytes(): Promise<number | null>;
-  /** Empties what the camera and the compressor left in caches. Called once, at launch. */
+  /** Empties the caches, first moving any whole shot to the pending folder. Called at launch, before `list`. */
   sweepCaches(): Promise<void>;
 }
 
