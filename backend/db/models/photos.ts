@@ -32,3 +32,5 @@ export const photos = pgTable(
   },
   (table) => [index().on(table.sessionId, table.takenAt, table.id)],
 );
+
+export type PhotoRow = typeof photos.$inferSelect;

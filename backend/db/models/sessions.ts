@@ -1,3 +1,4 @@
+import { isNull } from 'drizzle-orm';
 import {
   boolean,
   date,
@@ -48,5 +49,9 @@ export const sessions = pgTable(
   (table) => [
     index().on(table.ownerId, table.startedAt, table.id),
     index().on(table.ownerId, table.revision),
+    index().on(table.ownerId, table.activatedAt, table.id),
+    index('sessions_open_index').on(table.ownerId).where(isNull(table.endedAt)),
   ],
 );
+
+export type SessionRow = typeof sessions.$inferSelect;

@@ -1,0 +1,38 @@
+import {
+  changesQuery,
+  photoChangesQuery,
+  type Changes,
+  type PhotoChanges,
+} from '@work-photos/shared/schemas/changes';
+import { Router } from 'express';
+import { userReply } from '../auth/userReply';
+import type { Services } from '../boot/services';
+import { listPhotoChanges } from '../photos/listPhotos';
+import { photoRecordOf } from '../photos/photoReply';
+import { readChanges } from '../sessions/readChanges';
+import { sessionReply } from '../sessions/sessionReply';
+import { caller, recordRequest } from './recordRequest';
+
+export const changeRoutes = (services: Services) =>
+  Router()
+    .get('/changes', async (request, response) => {
+      const { ownerId, passes } = caller(services, response);
+      const { cursor } = changesQuery.parse(request.query);
+      const page = await readChanges(services, ownerId, cursor);
+      response.json({
+        ...page,
+        epoch: services.epoch,
+        sessions: page.sessions.map((row) => sessionReply(row, passes)),
+        user: userReply(page.user),
+        mediaPass: passes.forAccount(),
+      } satisfies Changes);
+    })
+    .get('/sessions/:id/photo-changes', async (request, response) => {
+      const { ownerId, id } = recordRequest(services, response);
+      const { since } = photoChangesQuery.parse(request.query);
+      const changes = await listPhotoChanges(services.db, ownerId, id, since);
+      response.json({
+        ...changes,
+        photos: changes.photos.map(photoRecordOf),
+      } satisfies PhotoChanges);
+    });

@@ -1,0 +1,122 @@
+import { randomUUID } from 'node:crypto';
+import { createReadStream } from 'node:fs';
+import {
+  mkdir,
+  readdir,
+  readFile,
+  rename,
+  rm,
+  stat,
+  statfs,
+  writeFile,
+} from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import type { Readable } from 'node:stream';
+import { Refusal } from '@work-photos/shared/errors';
+import type { PhotoSize } from '@work-photos/shared/protocol';
+import pLimit from 'p-limit';
+import { nullIfMissing, refuseIfFull } from './fileErrors';
+import type { MediaStore, StagedPhoto } from './mediaStore';
+import { syncFolder } from './syncFolder';
+
+// Photos stop short of filling the disk, so that notes and deletions can still be written.
+const FREE_SPACE_FLOOR = 256 * 1024 * 1024;
+
+const fileIn = (folder: string, size: PhotoSize) => join(folder, `${size}.jpg`);
+
+const writeDurably = (path: string, content: Readable | Buffer) =>
+  writeFile(path, content, { flush: true }).catch(refuseIfFull);
+
+// A file can land in a folder while it is being emptied.
+const removeTree = (path: string) =>
+  rm(path, { recursive: true, force: true, maxRetries: 3 });
+
+const lastWrite = async (path: string): Promise<number> => {
+  const entry = await stat(path);
+  const names = entry.isDirectory() ? await readdir(path) : [];
+  const inside = names.map((name) => lastWrite(join(path, name)));
+  return Math.max(entry.mtimeMs, ...(await Promise.all(inside)));
+};
+
+/** Each photo has a folder of its own, so that one rename stores it and one removal leaves nothing. */
+export const openDiskMedia = (
+  dataDir: string,
+  freeSpaceFloor = FREE_SPACE_FLOOR,
+): MediaStore => {
+  const staging = join(dataDir, 'staging');
+  const photos = join(dataDir, 'photos');
+  const folderOf = (key: string) => join(photos, key.slice(0, 2), key);
+  const pathOf = (key: string, size: PhotoSize) => fileIn(folderOf(key), size);
+  const durableShards = new Set<string>();
+
+  const makeShard = async (shard: string) => {
+    const made = await mkdir(shard, { recursive: true });
+    if (!made && durableShards.has(shard)) return;
+    await Promise.all([photos, dataDir].map(syncFolder));
+    durableShards.add(shard);
+  };
+
+  const moveIntoPlace = async (folder: string, target: string) => {
+    await Promise.all([syncFolder(folder), makeShard(dirname(target))]);
+    await rename(folder, target);
+    await syncFolder(dirname(target));
+  };
+
+  const stage = async (): Promise<StagedPhoto> => {
+    const { bavail, bsize } = await statfs(dataDir);
+    if (bavail * bsize < freeSpaceFloor) throw new Refusal('disk_full');
+    const storageKey = randomUUID();
+    const folder = join(staging, storageKey);
+    await mkdir(folder, { recursive: true }).catch(refuseIfFull);
+    return {
+      storageKey,
+      write: (size, content) => writeDurably(fileIn(folder, size), content),
+      read: (size) => readFile(fileIn(folder, size)),
+      store: () =>
+        moveIntoPlace(folder, folderOf(storageKey)).catch(refuseIfFull),
+      discard: () => removeTree(folder),
+    };
+  };
+
+  return {
+    stage,
+    read: (key, size) => nullIfMissing(readFile(pathOf(key, size))),
+    lengthOf: (key, size) =>
+      nullIfMissing(stat(pathOf(key, size)).then((file) => file.size)),
+    stream: (key, size, range) =>
+      createReadStream(pathOf(key, size), {
+        ...range,
+        highWaterMark: 256 * 1024,
+      }),
+
+    async addPreview(key, content) {
+      const draft = await stage();
+      try {
+        await draft.write('preview', content);
+        const written = fileIn(join(staging, draft.storageKey), 'preview');
+        await nullIfMissing(rename(written, pathOf(key, 'preview')));
+      } finally {
+        await draft.discard();
+      }
+    },
+
+    async remove(keys) {
+      const folders = keys.map(folderOf);
+      const fewAtATime = pLimit(4);
+      await fewAtATime.map(folders, removeTree);
+      await fewAtATime.map(new Set(folders.map(dirname)), (shard) =>
+        nullIfMissing(syncFolder(shard)),
+      );
+    },
+
+    async removeIdleStaging(idleMs) {
+      for (const name of (await nullIfMissing(readdir(staging))) ?? []) {
+        const path = join(staging, name);
+        const written = await nullIfMissing(lastWrite(path));
+        // File times come from the system's clock, so only that one can judge them.
+        if (written !== null && Date.now() - written >= idleMs)
+          await removeTree(path);
+      }
+    },
+  };
+};
