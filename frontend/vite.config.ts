@@ -1,5 +1,5 @@
 import { defineConfig } from 'vite';
-import { titleFontsPlugin } from './build/titleFontsPlugin';
+import { titleFontsPlugin } from './build/titleFontsPlugin.ts';
 
 // Builds what the browser gets. The pages themselves are bundled with the backend.
 export default defineConfig({

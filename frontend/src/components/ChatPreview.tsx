@@ -1,7 +1,7 @@
 interface ChatPreviewProps {
   title: string;
   summary: string;
-  imageUrl: string;
+  imageUrl: string | undefined;
 }
 
 /** What chat and mail apps show for a pasted link. */

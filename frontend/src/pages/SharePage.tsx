@@ -13,7 +13,7 @@ export interface SharePageProps extends PhotoRowsProps {
   startedAt: Date;
   expiresAt: Date | null;
   totalBytes: number;
-  coverUrl: string;
+  coverUrl: string | undefined;
   nextPath: string | null;
 }
 

@@ -1,0 +1,101 @@
+import { Refusal } from '@work-photos/shared/errors';
+import { photoSizes } from '@work-photos/shared/protocol';
+import { sharedPhotoPath } from '@work-photos/shared/sharePaths';
+import { create as contentDisposition } from 'content-disposition';
+import { Router } from 'express';
+import { z } from 'zod';
+import type { Services } from '../boot/services';
+import { archiveName } from '../links/fileNames';
+import { findLiveLink } from '../links/findLiveLink';
+import { issueLinkPass, linkIdOfPass } from '../links/linkPass';
+import { listLinkFiles } from '../links/listLinkFiles';
+import { planArchive } from '../links/planArchive';
+import { sharedPhotoFinder } from '../links/sharedPhotoFinder';
+import { TOKEN_PATTERN } from '../links/token';
+import { sendPhoto } from '../media/sendPhoto';
+import { idInPath } from './recordRequest';
+import { privateHeaders } from './sendPage';
+
+const signedPath = idInPath.extend({
+  pass: z.string(),
+  size: z.enum(photoSizes),
+});
+const tokenInPath = z.object({ token: z.string() });
+const underLink = (rest: string) => new RegExp(`^/s/${TOKEN_PATTERN}/${rest}$`);
+
+/** Everything that a link serves but its page. Each request asks the database whether the link is live. */
+export const shareDownloads = (services: Services) => {
+  const { db, media } = services;
+  const findSharedPhoto = sharedPhotoFinder(services);
+  const storageKeyOf = async (linkId: string, photoId: string) => {
+    const storageKey = await findSharedPhoto({ linkId, photoId });
+    if (!storageKey) throw new Refusal('link_unavailable');
+    return storageKey;
+  };
+
+  return Router()
+    .get('/shared/:pass/:id/:size', async (request, response) => {
+      const { pass, id, size } = signedPath.parse(request.params);
+      const linkId = linkIdOfPass(services, pass);
+      if (!linkId) throw new Refusal('link_unavailable');
+      const storageKey = await storageKeyOf(linkId, id);
+      if (size === 'original') {
+        const link = await findLiveLink(services, { id: linkId });
+        const [file] = await listLinkFiles(db, link, id);
+        const type = 'download' in request.query ? 'attachment' : 'inline';
+        const disposition = contentDisposition(file?.name, { type });
+        response.set('Content-Disposition', disposition);
+      }
+      await sendPhoto(media, response.set(privateHeaders), storageKey, size);
+    })
+
+    .get(underLink('photos/(?<id>[^/]+)'), async (request, response) => {
+      const { id } = idInPath.parse(request.params);
+      const link = await findLiveLink(
+        services,
+        tokenInPath.parse(request.params),
+      );
+      await storageKeyOf(link.id, id);
+      const pass = issueLinkPass(services, link.id);
+      const query = 'download' in request.query ? '?download' : '';
+      response
+        .set(privateHeaders)
+        .redirect(sharedPhotoPath(pass, id, 'original') + query);
+    })
+
+    .get(underLink('pass'), async (request, response) => {
+      const link = await findLiveLink(
+        services,
+        tokenInPath.parse(request.params),
+      );
+      response
+        .set(privateHeaders)
+        .type('text')
+        .end(issueLinkPass(services, link.id));
+    })
+
+    .get(underLink('download'), async (request, response) => {
+      const link = await findLiveLink(
+        services,
+        tokenInPath.parse(request.params),
+      );
+      const files = await listLinkFiles(db, link);
+      const archive = await planArchive(files, link.timeZone);
+      response.set({
+        ...privateHeaders,
+        'Cache-Control': 'private, no-store',
+        'Content-Type': 'application/zip',
+        'Content-Length': archive.length,
+        'Content-Disposition': contentDisposition(archiveName(link)),
+      });
+      if (request.method === 'HEAD') return void response.end();
+      // Checked before each photo, so that ending the link also ends a download under way.
+      await archive.writeTo(response, async ({ id, bytes }) => {
+        const storageKey = await storageKeyOf(link.id, id);
+        const content = await media.read(storageKey, 'original');
+        if (content?.length !== bytes)
+          throw new Error(`The file of photo ${id} is missing or damaged`);
+        return content;
+      });
+    });
+};
