@@ -1,0 +1,43 @@
+import { existsSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import writeFileAtomic from 'write-file-atomic';
+import { z } from 'zod';
+import { StartFailure } from '../config/StartFailure';
+import { syncPath } from './syncPath';
+
+const installSchema = z.object({
+  secret: z.hex().length(64),
+  epoch: z.uuid(),
+  /** False until the database is known to hold the epoch too. */
+  paired: z.boolean(),
+});
+export type Install = z.infer<typeof installSchema>;
+
+const pathIn = (dataDir: string) => join(dataDir, 'install.json');
+
+export const secretOf = ({ secret }: Install) => Buffer.from(secret, 'hex');
+
+export const readInstallFile = (dataDir: string) => {
+  const path = pathIn(dataDir);
+  if (!existsSync(path)) return null;
+  const text = readFileSync(path, 'utf8');
+  try {
+    return installSchema.parse(JSON.parse(text));
+  } catch {
+    throw new StartFailure(`${path} is damaged. Restore from a backup.`);
+  }
+};
+
+/** For commands that must not make a new install in a mistyped folder. */
+export const requireInstallFile = (dataDir: string) => {
+  const install = readInstallFile(dataDir);
+  if (install) return install;
+  throw new StartFailure(`No server has run in ${dataDir}. Check DATA_DIR.`);
+};
+
+export const writeInstallFile = (dataDir: string, install: Install) => {
+  writeFileAtomic.sync(pathIn(dataDir), JSON.stringify(install), {
+    mode: 0o600,
+  });
+  syncPath(dataDir);
+};

@@ -1,0 +1,58 @@
+import type { Settings } from '../config/settings';
+import { createApp } from '../express/createApp';
+import { openDiskMedia } from '../media/diskMedia';
+import type { MediaStore } from '../media/mediaStore';
+import { startCleanUp } from '../photos/cleanUp';
+import { secretOf } from './installFile';
+import { listen } from './listen';
+import { createLog, type Log } from './log';
+import { openStorage } from './openStorage';
+import { prepareInstall } from './prepareInstall';
+import type { Services } from './services';
+
+/** What the demo and the tests put in place of the real thing. */
+export interface StandIns {
+  /** Keeps the embedded database off the disk. */
+  inMemory?: boolean;
+  media?: MediaStore;
+  now?: () => number;
+  log?: Log;
+}
+
+export const startServer = async (
+  settings: Settings,
+  {
+    inMemory,
+    media,
+    now = Date.now,
+    log = createLog(process.stderr),
+  }: StandIns = {},
+) => {
+  const database = await openStorage(settings, log, { inMemory });
+  try {
+    const install = await prepareInstall(database, settings.dataDir);
+    const services: Services = {
+      settings,
+      db: database.db,
+      now,
+      secret: secretOf(install),
+      epoch: install.epoch,
+      media: media ?? openDiskMedia(settings.dataDir),
+      log,
+    };
+    const listener = await listen(createApp(services), settings);
+    const cleanUp = startCleanUp(services);
+    return {
+      services,
+      port: listener.port,
+      stop: async () => {
+        await listener.close();
+        await cleanUp.stop();
+        await database.close();
+      },
+    };
+  } catch (error) {
+    await database.close();
+    throw error;
+  }
+};

@@ -1,0 +1,3 @@
+export const say = (...lines: string[]) => {
+  process.stdout.write(`${lines.join('\n')}\n`);
+};

@@ -1,0 +1,73 @@
+import fs from 'node:fs';
+import { join } from 'node:path';
+import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
+import { build as bundle } from 'esbuild';
+import { root, run } from './run.mjs';
+
+// Standard output is left to `npm pack`, whose callers read the file's name from it.
+const toStandardError = ['ignore', 2, 2];
+
+const buildBackend = async (output) => {
+  const { dependencies } = JSON.parse(fs.readFileSync('package.json', 'utf8'));
+  await bundle({
+    entryPoints: ['backend/cli/main.ts'],
+    outdir: output,
+    bundle: true,
+    platform: 'node',
+    target: 'node20',
+    format: 'esm',
+    jsx: 'automatic',
+    // The root's dependencies hold native code or data files; all else is bundled.
+    external: [...Object.keys(dependencies), 'pg-native'],
+    define: { 'process.env.NODE_ENV': '"production"' },
+    banner: {
+      js: `import { createRequire as makeRequire } from 'node:module'; const require = makeRequire(import.meta.url);`,
+    },
+  });
+  fs.cpSync('backend/db/migrations', join(output, 'migrations'), {
+    recursive: true,
+  });
+};
+
+const buildFrontend = (output) =>
+  run(
+    'npx',
+    ['vite', 'build', 'frontend', '--logLevel', 'warn', '--outDir', output],
+    { stdio: toStandardError, env: { NODE_ENV: 'production' } },
+  );
+
+const precompress = (file) => {
+  const content = fs.readFileSync(file);
+  const params = { [constants.BROTLI_PARAM_QUALITY]: 9 };
+  fs.writeFileSync(`${file}.br`, brotliCompressSync(content, { params }));
+  fs.writeFileSync(`${file}.gz`, gzipSync(content, { level: 9 }));
+};
+
+const buildApp = (output) => {
+  run('npx', ['expo', 'export', '--platform', 'web', '--output-dir', output], {
+    cwd: join(root, 'app'),
+    stdio: toStandardError,
+    env: { EXPO_OFFLINE: '1', NODE_ENV: 'production' },
+  });
+  fs.readdirSync(output, { recursive: true })
+    .filter((name) => /\.(js|css|html|ttf)$/.test(name))
+    .forEach((name) => precompress(join(output, name)));
+};
+
+export const builders = {
+  frontend: {
+    label: 'the share page',
+    sources: ['frontend'],
+    build: buildFrontend,
+  },
+  backend: {
+    label: 'the server',
+    sources: ['backend', 'frontend', 'package.json'],
+    build: buildBackend,
+  },
+  app: {
+    label: 'the browser app (about a minute)',
+    sources: ['app'],
+    build: buildApp,
+  },
+};

@@ -1,0 +1,30 @@
+import { createHash } from 'node:crypto';
+import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { root, run } from './run.mjs';
+
+const stampFile = join(root, 'node_modules/.installed-from');
+
+const lockHash = () =>
+  createHash('sha256')
+    .update(readFileSync(join(root, 'package-lock.json')))
+    .digest('hex');
+
+/** Installs the dependencies, unless they already match the lock file. */
+export const install = () => {
+  if (existsSync(stampFile) && readFileSync(stampFile, 'utf8') === lockHash()) {
+    return;
+  }
+  console.error('Installing dependencies (a few minutes the first time)…');
+  // Install scripts are off: no dependency needs one, and ours would build too soon.
+  run('npm', [
+    'install',
+    '--no-save',
+    '--include=dev',
+    '--ignore-scripts',
+    '--no-audit',
+    '--no-fund',
+    '--loglevel=error',
+  ]);
+  writeFileSync(stampFile, lockHash());
+};

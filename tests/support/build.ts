@@ -1,0 +1,12 @@
+import { execFileSync } from 'node:child_process';
+import { fileURLToPath } from 'node:url';
+
+export const checkout = fileURLToPath(new URL('../..', import.meta.url));
+
+/** Brings these parts of dist/ up to date. */
+export const build = (...parts: ('backend' | 'frontend' | 'app')[]) => {
+  execFileSync(process.execPath, ['scripts/build.mjs', ...parts], {
+    cwd: checkout,
+    stdio: 'inherit',
+  });
+};
