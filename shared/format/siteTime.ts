@@ -1,11 +1,21 @@
+// An older phone may not know a newer zone's name, and then shows its own time.
+const createFormatter = (
+  options: Intl.DateTimeFormatOptions,
+  timeZone: string,
+) => {
+  try {
+    return new Intl.DateTimeFormat('en-US', { ...options, timeZone });
+  } catch {
+    return new Intl.DateTimeFormat('en-US', options);
+  }
+};
+
 // Building a formatter costs far more than using one, so each is kept by zone.
 const formatterByZone = (options: Intl.DateTimeFormatOptions) => {
   const formatters = new Map<string, Intl.DateTimeFormat>();
   return (timeZone: string) => {
     const key = timeZone.toLowerCase();
-    const formatter =
-      formatters.get(key) ??
-      new Intl.DateTimeFormat('en-US', { ...options, timeZone });
+    const formatter = formatters.get(key) ?? createFormatter(options, timeZone);
     formatters.set(key, formatter);
     return formatter;
   };
