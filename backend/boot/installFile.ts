@@ -1,6 +1,5 @@
-import { existsSync, readFileSync } from 'node:fs';
+import { existsSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import writeFileAtomic from 'write-file-atomic';
 import { z } from 'zod';
 import { StartFailure } from '../config/StartFailure';
 import { syncPath } from './syncPath';
@@ -36,8 +35,8 @@ export const requireInstallFile = (dataDir: string) => {
 };
 
 export const writeInstallFile = (dataDir: string, install: Install) => {
-  writeFileAtomic.sync(pathIn(dataDir), JSON.stringify(install), {
-    mode: 0o600,
-  });
+  const draft = `${pathIn(dataDir)}.new`;
+  writeFileSync(draft, JSON.stringify(install), { mode: 0o600, flush: true });
+  renameSync(draft, pathIn(dataDir));
   syncPath(dataDir);
 };

@@ -1,4 +1,3 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import { MINUTE, SECOND } from '@work-photos/shared/durations';
 import { Refusal } from '@work-photos/shared/errors';
 import { resetRequest } from '@work-photos/shared/schemas/account';
@@ -27,15 +26,19 @@ const slowGuesses = (limit: number, keyGenerator: typeof byCaller) => {
     limit,
     keyGenerator,
     skipSuccessfulRequests: true,
-    handler: async (request, response, next) => {
+    handler: (request, response, next) => {
       const key = keyGenerator(request);
       if (waiting.has(key)) return next(new Refusal('too_many_requests'));
       const used = (request as AugmentedRequest).rateLimit?.used ?? Infinity;
       waiting.add(key);
-      await sleep(Math.min((used - limit) * SECOND, LONGEST_WAIT));
-      waiting.delete(key);
       response.locals.slowed = true;
-      next();
+      setTimeout(
+        () => {
+          waiting.delete(key);
+          next();
+        },
+        Math.min((used - limit) * SECOND, LONGEST_WAIT),
+      );
     },
   });
 };
