@@ -5,7 +5,7 @@ import {
   type PhotoChanges,
 } from '@work-photos/shared/schemas/changes';
 import { Router } from 'express';
-import { userReply } from '../auth/userReply';
+import { toUser } from '../auth/toUser';
 import type { Services } from '../boot/services';
 import { listPhotoChanges } from '../photos/listPhotos';
 import { photoRecordOf } from '../photos/photoReply';
@@ -23,7 +23,7 @@ export const changeRoutes = (services: Services) =>
         ...page,
         epoch: services.epoch,
         sessions: page.sessions.map((row) => sessionReply(row, passes)),
-        user: userReply(page.user),
+        user: toUser(page.user),
         mediaPass: passes.forAccount(),
       } satisfies Changes);
     })

@@ -1,8 +1,6 @@
 import { finished } from 'node:stream/promises';
-import { photoSizes } from '@work-photos/shared/protocol';
 import { captionEdit } from '@work-photos/shared/schemas/photo';
 import { Router, type Request, type Response } from 'express';
-import { z } from 'zod';
 import type { Services } from '../boot/services';
 import { queuePreview } from '../media/previews';
 import { sendPhoto } from '../media/sendPhoto';
@@ -15,10 +13,7 @@ import { photoReply } from '../photos/photoReply';
 import { ownedSession } from '../sessions/ownedSession';
 import { sessionReply } from '../sessions/sessionReply';
 import { checkUploadLength, receiveUpload } from './receiveUpload';
-import { idInPath, recordRequest } from './recordRequest';
-
-const sizeInPath = idInPath.extend({ size: z.enum(photoSizes) });
-const passInQuery = z.object({ pass: z.string().default('') });
+import { passInQuery, recordRequest, sizeInPath } from './recordRequest';
 
 const takeUpload = async (
   services: Services,
@@ -52,7 +47,7 @@ export const photoRoutes = (services: Services) =>
         session: sessionReply(added.session, passes),
       });
       queuePreview(services.media, added.photo.storageKey).catch((error) =>
-        services.log.error(`Could not make a preview: ${String(error)}`),
+        services.log.error('Could not make a preview', error),
       );
     })
     .get('/sessions/:id/photos', async (_request, response) => {
@@ -75,6 +70,5 @@ export const photoRoutes = (services: Services) =>
       const { id, size } = sizeInPath.parse(request.params);
       const { pass } = passInQuery.parse(request.query);
       const storageKey = await redeemPass(services, pass, id);
-      response.set('Cache-Control', 'no-store');
       await sendPhoto(services.media, response, storageKey, size);
     });

@@ -1,4 +1,3 @@
-import { idField } from '@work-photos/shared/schemas/fields';
 import {
   newSession,
   sessionEdit,
@@ -13,9 +12,7 @@ import { dismissNoteVersion, listNoteVersions } from '../sessions/keptNotes';
 import { listSessions } from '../sessions/listSessions';
 import { ownedSession } from '../sessions/ownedSession';
 import { sessionReply } from '../sessions/sessionReply';
-import { caller, idInPath, recordRequest } from './recordRequest';
-
-const versionInPath = idInPath.extend({ versionId: idField });
+import { caller, recordRequest, versionInPath } from './recordRequest';
 
 export const sessionRoutes = (services: Services) =>
   Router()

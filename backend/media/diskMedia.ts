@@ -15,7 +15,6 @@ import type { Readable } from 'node:stream';
 import { Refusal } from '@work-photos/shared/errors';
 import type { PhotoSize } from '@work-photos/shared/protocol';
 import pLimit from 'p-limit';
-import { nullIfMissing, refuseIfFull } from './fileErrors';
 import type { MediaStore, StagedPhoto } from './mediaStore';
 import { syncFolder } from './syncFolder';
 
@@ -25,7 +24,13 @@ const FREE_SPACE_FLOOR = 256 * 1024 * 1024;
 const fileIn = (folder: string, size: PhotoSize) => join(folder, `${size}.jpg`);
 
 const writeDurably = (path: string, content: Readable | Buffer) =>
-  writeFile(path, content, { flush: true }).catch(refuseIfFull);
+  writeFile(path, content, { flush: true });
+
+const nullIfMissing = <Result>(operation: Promise<Result>) =>
+  operation.catch((error: NodeJS.ErrnoException) => {
+    if (error.code === 'ENOENT') return null;
+    throw error;
+  });
 
 // A file can land in a folder while it is being emptied.
 const removeTree = (path: string) =>
@@ -67,13 +72,12 @@ export const openDiskMedia = (
     if (bavail * bsize < freeSpaceFloor) throw new Refusal('disk_full');
     const storageKey = randomUUID();
     const folder = join(staging, storageKey);
-    await mkdir(folder, { recursive: true }).catch(refuseIfFull);
+    await mkdir(folder, { recursive: true });
     return {
       storageKey,
       write: (size, content) => writeDurably(fileIn(folder, size), content),
       read: (size) => readFile(fileIn(folder, size)),
-      store: () =>
-        moveIntoPlace(folder, folderOf(storageKey)).catch(refuseIfFull),
+      store: () => moveIntoPlace(folder, folderOf(storageKey)),
       discard: () => removeTree(folder),
     };
   };

@@ -19,7 +19,7 @@ export interface StagedPhoto {
   discard(): Promise<void>;
 }
 
-/** The only way to stored files. A full disk is a `disk_full` refusal. */
+/** The only way to stored files. */
 export interface MediaStore {
   stage(): Promise<StagedPhoto>;
   /** Null when there is no such file. */

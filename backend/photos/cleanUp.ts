@@ -23,7 +23,7 @@ export const startCleanUp = (services: Services) => {
   const run = () => {
     running ??= cleanUp(services)
       .catch((error: unknown) => {
-        services.log.error(`The clean-up will try again: ${String(error)}`);
+        services.log.error('The clean-up will try again', error);
       })
       .finally(() => (running = null));
   };

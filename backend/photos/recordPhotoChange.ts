@@ -9,7 +9,7 @@ export const recordPhotoChange = (
   tx: Database,
   sessionId: string,
   revision: number,
-  added: -1 | 0 | 1,
+  added: number,
 ) => {
   const itsPhotos = eq(photos.sessionId, sessionId);
   const first = tx

@@ -49,6 +49,7 @@ export const journalFilesOf = async (tx: Database, which: SQL) => {
         .from(photos)
         .where(which),
     )
+    .onConflictDoNothing()
     .returning({ storageKey: fileRemovals.storageKey });
   return journalled.map(({ storageKey }) => storageKey);
 };
@@ -64,7 +65,7 @@ const removeFiles = async ({ db, media }: Services, storageKeys: string[]) => {
 /** Never fails: the deletion has committed, and the clean-up retries what the journal still holds. */
 export const removeFilesNow = (services: Services, storageKeys: string[]) =>
   removeFiles(services, storageKeys).catch((error: unknown) => {
-    services.log.error(`Could not remove deleted files yet: ${String(error)}`);
+    services.log.error('Could not remove deleted files yet', error);
   });
 
 const makeFinal = (db: Database, which: SQL) =>

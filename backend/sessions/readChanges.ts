@@ -76,7 +76,7 @@ export const readChanges = async (
 ) => {
   const seen = revisionIn(cursor, epoch);
   const [user] = await db.select().from(users).where(eq(users.id, ownerId));
-  if (!user || user.deletionRequestedAt) throw new Refusal('not_signed_in');
+  if (!user) throw new Refusal('not_signed_in');
 
   const { upTo, changed, deleted } = await readPage(db, {
     ownerId,

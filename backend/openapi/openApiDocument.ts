@@ -1,0 +1,30 @@
+import { userSchema } from '@work-photos/shared/schemas/account';
+import { shareLinkSchema } from '@work-photos/shared/schemas/link';
+import { photoSchema } from '@work-photos/shared/schemas/photo';
+import { errorReply } from '@work-photos/shared/schemas/service';
+import { sessionSchema } from '@work-photos/shared/schemas/session';
+import { createDocument } from 'zod-openapi';
+import manifest from '../package.json';
+import { accountPaths } from './accountPaths';
+import { linkPaths } from './linkPaths';
+import { recordPaths } from './recordPaths';
+
+export const openApiFile = new URL('../../docs/openapi.json', import.meta.url);
+
+export const openApiDocument = () =>
+  createDocument({
+    openapi: '3.1.0',
+    info: { title: 'Work Photo Organizer', version: manifest.version },
+    security: [{ accessToken: [] }],
+    paths: { ...accountPaths, ...recordPaths, ...linkPaths },
+    components: {
+      securitySchemes: { accessToken: { type: 'http', scheme: 'bearer' } },
+      schemas: {
+        User: userSchema,
+        Session: sessionSchema,
+        Photo: photoSchema,
+        ShareLink: shareLinkSchema,
+        Error: errorReply,
+      },
+    },
+  });
