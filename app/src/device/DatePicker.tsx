@@ -1,4 +1,6 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, {
+  DateTimePickerAndroid,
+} from '@react-native-community/datetimepicker';
 import { useState } from 'react';
 import { Platform, Pressable, StyleSheet, Text } from 'react-native';
 import { dateFieldBox, type DatePickerProps } from './datePickerProps';
@@ -22,12 +24,20 @@ export const DatePicker = ({
     ? localNoon(value).toLocaleDateString(undefined, { dateStyle: 'medium' })
     : 'Any date';
 
+  const pick = (_: unknown, date: Date) => {
+    setShownDate(null);
+    onChange(dayOf(date));
+  };
+
   const toggle = () => {
-    if (shownDate) return setShownDate(null);
     const date = value ? localNoon(value) : new Date();
+    // As a component, Android's dialog would jump back to `value` on every render.
+    if (Platform.OS === 'android')
+      return DateTimePickerAndroid.open({ value: date, onValueChange: pick });
+    if (shownDate) return setShownDate(null);
     setShownDate(date);
     // The iOS calendar reports no tap on the day that it opens with.
-    if (Platform.OS === 'ios') onChange(dayOf(date));
+    onChange(dayOf(date));
   };
 
   return (
@@ -45,14 +55,9 @@ export const DatePicker = ({
       </Pressable>
       {shownDate && (
         <DateTimePicker
-          mode="date"
-          display={Platform.OS === 'ios' ? 'inline' : 'default'}
+          display="inline"
           value={shownDate}
-          onDismiss={() => setShownDate(null)}
-          onValueChange={(_, date) => {
-            setShownDate(null);
-            onChange(dayOf(date));
-          }}
+          onValueChange={pick}
         />
       )}
     </>

@@ -7,6 +7,9 @@ import { diskFile } from './files/photoFolders';
 import { downloadFailed, type GallerySource } from './gallerySource';
 import { newId } from './newId';
 
+// Android takes a file for no kind of picture if its name holds a comma, an apostrophe or the like.
+const awkwardPunctuation = /[^\w .()\u0080-\uffff-]/g;
+
 const download = async (url: string, to: File) => {
   const arrived = await File.downloadFileAsync(url, to).catch(() => null);
   // A Wi-Fi login page also downloads well.
@@ -25,8 +28,8 @@ export const saveToGallery = async (
   const folder = new Directory(cacheFolders.gallery(), newId());
   folder.create({ intermediates: true });
   try {
-    // The gallery names a photo after its file. These characters would be read as part of a URI.
-    const copy = new File(folder, fileName.replace(/[/\\%#?[\]^|]/g, '_'));
+    // The gallery names a photo after its file.
+    const copy = new File(folder, fileName.replace(awkwardPunctuation, ''));
     if ('file' in source) await diskFile(source.file).copy(copy);
     else await download(source.url, copy);
     await Asset.create(copy.uri);

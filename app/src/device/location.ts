@@ -18,11 +18,10 @@ const findFix = async (ask: boolean) => {
     // A browser would otherwise answer with a fix of any age.
     maximumAge: 0,
   };
+  const fresh = Location.getCurrentPositionAsync(options).catch(() => null);
   return (
-    (await withTimeLimit(
-      Location.getCurrentPositionAsync(options),
-      FIX_LIMIT,
-    )) ?? Location.getLastKnownPositionAsync({ maxAge: RECENT })
+    (await withTimeLimit(fresh, FIX_LIMIT)) ??
+    Location.getLastKnownPositionAsync({ maxAge: RECENT })
   );
 };
 
