@@ -144,6 +144,20 @@ test('2 MB at 256 kbit/s completes at the first attempt, with progress on show',
   expect(phone.requests.filter(isUpload)).toHaveLength(1);
 });
 
+test('2 MB that the system buffers at once gets the time that a slow link needs', async () => {
+  const { phone, sessionId } = await rig.phoneInSession();
+  phone.fault = only(isUpload, async (request, send) => {
+    request.onUploadProgress({ loaded: 2_000_000, progress: 1 });
+    await new Promise((resolve) => world.after(63 * SECOND, resolve));
+    return send();
+  });
+  await rig.shoot(phone, sessionId, 'a', 'b');
+  expect(states(phone, sessionId)).toEqual(['uploading', 'queued']);
+  await world.pass(126 * SECOND);
+  await expectDelivered(phone, ['a', 'b']);
+  expect(phone.requests.filter(isUpload)).toHaveLength(2);
+});
+
 test.each([
   ['in airplane mode', (phone) => phone.connected.set(false), DAY],
   ['on a network that leads nowhere', (phone) => (phone.fault = cut), 2 * HOUR],

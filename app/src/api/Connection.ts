@@ -57,7 +57,7 @@ export class Connection {
       if (this.closed || !this.online || suspensions !== this.suspensions)
         throw new OfflineError();
       const stalledUpload =
-        error instanceof TransferError && error.stalled && call.onProgress;
+        error instanceof TransferError && error.stalled && call.upload;
       throw stalledUpload || (await this.probe()) ? error : new OfflineError();
     }
   }

@@ -19,8 +19,17 @@ export interface Call<Reply> {
   reply: z.ZodType<Reply>;
   accessToken?: string;
   timeoutMs?: number;
-  /** Marks an upload, whose timeout starts again whenever bytes move. */
-  onProgress?: (fraction: number) => void;
+  upload?: UploadWatch;
+}
+
+/** An upload's timeout starts again whenever bytes move. */
+export interface UploadWatch {
+  onProgress: (fraction: number) => void;
+  /**
+   * The system reports bytes as sent once it has buffered them, which can be a
+   * minute early. So after the last byte, the reply gets the time that this rate needs.
+   */
+  slowestBytesPerSecond: number;
 }
 
 const TIMEOUT = 30 * SECOND;
@@ -33,18 +42,22 @@ const sendWatched = async (
 ) => {
   let stalled = false;
   let bytesSent = 0;
-  const startWatchdog = () =>
-    clock.device.after(call.timeoutMs ?? TIMEOUT, () => {
+  const startWatchdog = (delayMs: number) =>
+    clock.device.after(delayMs, () => {
       stalled = true;
       abort.abort();
     });
-  let stopWatchdog: (() => void) | null = startWatchdog();
-  const onUploadProgress = ({ loaded, progress }: AxiosProgressEvent) => {
-    if (!stopWatchdog || loaded <= bytesSent) return;
+  let stopWatchdog: (() => void) | null = startWatchdog(
+    call.timeoutMs ?? TIMEOUT,
+  );
+  const onUploadProgress = ({ loaded, progress = 0 }: AxiosProgressEvent) => {
+    if (!call.upload || !stopWatchdog || loaded <= bytesSent) return;
     bytesSent = loaded;
+    const drainMs =
+      progress < 1 ? 0 : (loaded / call.upload.slowestBytesPerSecond) * SECOND;
     stopWatchdog();
-    stopWatchdog = startWatchdog();
-    call.onProgress?.(progress ?? 0);
+    stopWatchdog = startWatchdog(Math.max(TIMEOUT, drainMs));
+    call.upload.onProgress(progress);
   };
   try {
     return await http.request<unknown>({
@@ -56,7 +69,7 @@ const sendWatched = async (
         : {},
       signal: abort.signal,
       validateStatus: null,
-      onUploadProgress: call.onProgress && onUploadProgress,
+      onUploadProgress: call.upload && onUploadProgress,
     });
   } catch {
     throw new TransferError(

@@ -27,12 +27,13 @@ import {
 import { z } from 'zod';
 import type { UploadPart } from '../device/ports';
 import type { Send } from './authorize';
+import type { UploadWatch } from './exchange';
 
 interface Upload {
   sessionId: string;
   fields: Omit<UploadFields, 'caption'>;
   parts: Record<'photo' | 'thumbnail', UploadPart>;
-  onProgress: (fraction: number) => void;
+  watch: UploadWatch;
 }
 
 const uploadForm = ({ fields, parts }: Upload) => {
@@ -89,7 +90,7 @@ export const recordCalls = (send: Send) => {
         path: `/sessions/${upload.sessionId}/photos`,
         body: uploadForm(upload),
         reply: uploadReply,
-        onProgress: upload.onProgress,
+        upload: upload.watch,
       }),
     editCaption: (id: string, edit: CaptionEdit) =>
       patch(`/photos/${id}`, edit, photoRecord),

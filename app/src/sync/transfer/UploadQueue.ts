@@ -1,3 +1,4 @@
+import { SECOND } from '@work-photos/shared/durations';
 import type { Connection } from '../../api/Connection';
 import {
   messageOf,
@@ -13,10 +14,10 @@ import { preparePhoto } from './preparePhoto';
 import { RetryTimers } from './RetryTimers';
 import { uploadPhoto } from './uploadPhoto';
 
-// On a weak signal one photo at a time is safe soonest. The next starts as the
-// last one's bytes run out, so the uplink does not idle while the server answers.
+// On a weak signal one photo at a time is safe soonest. On a good one the next starts
+// as the last one's bytes run out, so the uplink does not idle while the server answers.
+const QUICK_UPLOAD = 15 * SECOND;
 const NEARLY_SENT = 0.9;
-const MAX_UPLOADS = 2;
 
 const causeOf = (error: unknown) =>
   error instanceof ServerRefusal || error instanceof TransferError
@@ -28,6 +29,7 @@ export class UploadQueue {
   private readonly timers: RetryTimers;
   private readonly running = new Set<Promise<void>>();
   private stopped = false;
+  private signalIsGood = false;
 
   constructor(
     private readonly records: Records,
@@ -81,7 +83,7 @@ export class UploadQueue {
     const progress = [...this.records.activity.uploadProgress.values()];
     return (
       this.connection.online &&
-      progress.length < MAX_UPLOADS &&
+      progress.length < (this.signalIsGood ? 2 : 1) &&
       progress.every((sent) => sent >= NEARLY_SENT)
     );
   }
@@ -122,7 +124,8 @@ export class UploadQueue {
 
   private async upload(photo: PendingPhoto) {
     const { photoId, sessionId } = photo;
-    const { activity, topics } = this.records;
+    const { activity, topics, device } = this.records;
+    const startedAt = device.clock.now();
     const announce = () =>
       topics.touch('queue', `photos:${sessionId}`, `progress:${photoId}`);
     activity.uploadProgress.set(photoId, 0);
@@ -140,6 +143,8 @@ export class UploadQueue {
       else if (!(error instanceof OfflineError))
         this.countAttempt(photoId, error);
     }
+    this.signalIsGood =
+      wentWell && device.clock.now() - startedAt < QUICK_UPLOAD;
     activity.uploadProgress.delete(photoId);
     announce();
     this.onUploadEnded(wentWell);

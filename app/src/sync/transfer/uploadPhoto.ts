@@ -8,6 +8,9 @@ import type { PendingPhoto } from '../records/PendingPhotos';
 import { acceptDeletion } from '../rescue/deletedSession';
 import { recreateSession } from '../rescue/recreateSession';
 
+// 128 kbit/s. Each further attempt allows for a slower link.
+const SLOW_BYTES_PER_SECOND = 16_000;
+
 const acceptConfirmation = async (
   records: Records,
   photo: PendingPhoto,
@@ -56,7 +59,10 @@ export const uploadPhoto = async (
       sessionId,
       fields: { id: photoId, takenAt, sha256 },
       parts,
-      onProgress,
+      watch: {
+        onProgress,
+        slowestBytesPerSecond: SLOW_BYTES_PER_SECOND / (photo.attempts + 1),
+      },
     });
     if (reply.id !== photoId || reply.sha256 !== sha256)
       throw new TransferError('The server confirmed a different photo');
