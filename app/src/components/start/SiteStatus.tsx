@@ -1,0 +1,32 @@
+import { messages } from '@work-photos/shared/messages';
+import type { Site } from '../../atoms/lastSiteAtom';
+import { StatusLine } from '../ui/StatusLine';
+import { isApproximate } from './isApproximate';
+
+export const SiteStatus = ({
+  site,
+  searching,
+}: {
+  site: Site | null;
+  searching: boolean;
+}) => {
+  if (!site?.address)
+    return searching ? (
+      <StatusLine icon="crosshair" text="Finding your location…" />
+    ) : (
+      <StatusLine
+        icon="alert-circle"
+        tone="warning"
+        text={messages.locationUnavailable}
+      />
+    );
+  return isApproximate(site.fix) ? (
+    <StatusLine
+      icon="crosshair"
+      tone="warning"
+      text="Location is approximate. Check the address"
+    />
+  ) : (
+    <StatusLine icon="crosshair" tone="accent" text="Location found" />
+  );
+};

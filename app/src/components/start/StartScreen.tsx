@@ -1,0 +1,133 @@
+import { derivedTitle } from '@work-photos/shared/rules/title';
+import { addressField, titleField } from '@work-photos/shared/schemas/fields';
+import { router } from 'expo-router';
+import { useMemo, useState } from 'react';
+import { Platform, View } from 'react-native';
+import { useAction } from '../../hooks/useAction';
+import { useLive } from '../../hooks/useLive';
+import { useSite } from '../../hooks/useSite';
+import { useWorkspace } from '../../hooks/useWorkspace';
+import { cameraRoute } from '../camera/cameraRoute';
+import { Button } from '../ui/Button';
+import { GlyphButton } from '../ui/GlyphButton';
+import { goBack } from '../ui/goBack';
+import { Problem } from '../ui/Problem';
+import { Row } from '../ui/Row';
+import { Screen } from '../ui/Screen';
+import { ScrollingForm } from '../ui/ScrollingForm';
+import { StatusLine } from '../ui/StatusLine';
+import { TextField } from '../ui/TextField';
+import { ThemedText } from '../ui/ThemedText';
+import { DiscardGuard } from './DiscardGuard';
+import { SiteStatus } from './SiteStatus';
+
+export const StartScreen = () => {
+  const { sessions } = useWorkspace();
+  const { site, searching } = useSite();
+  const [endsAnother] = useState(useLive(sessions.activeId) !== null);
+  const { run, busy, error } = useAction();
+  // Null until typed, so that a late answer fills only what the user has not touched.
+  const [typedAddress, setTypedAddress] = useState<string | null>(null);
+  const [typedTitle, setTypedTitle] = useState<string | null>(null);
+
+  const fix = site?.fix ?? null;
+  const earlierAddress = useMemo(
+    () => fix && sessions.earlierAddressAt(fix),
+    [sessions, fix],
+  );
+  const address = typedAddress ?? site?.address ?? '';
+  const hasAddress = address.trim() !== '';
+  const title =
+    typedTitle ??
+    (hasAddress ? derivedTitle({ address, lat: null, lng: null }) : '');
+  const addressError =
+    addressField.safeParse(address).error?.issues[0]?.message;
+  const titleError =
+    typedTitle === null
+      ? null
+      : titleField.safeParse(title).error?.issues[0]?.message;
+
+  const start = async () => {
+    const locationSource = address === site?.address ? 'gps' : 'manual';
+    router.replace(
+      cameraRoute(
+        await sessions.start({
+          address,
+          title: typedTitle,
+          fix,
+          locationSource,
+        }),
+      ),
+    );
+  };
+
+  return (
+    <Screen belowStatusBar={Platform.OS === 'ios'}>
+      <ScrollingForm>
+        <View>
+          <Row spread style={{ marginRight: -12 }}>
+            <ThemedText role="heading" kind="display">
+              Start session
+            </ThemedText>
+            <GlyphButton
+              icon="x"
+              label="Cancel"
+              tone="quiet"
+              onPress={goBack}
+            />
+          </Row>
+          <View role="status">
+            <SiteStatus site={site} searching={searching} />
+          </View>
+        </View>
+        <TextField
+          wraps
+          label="Address"
+          placeholder="Street and town"
+          hint={
+            site?.address && typedAddress === null
+              ? 'Add the street in front, if you like'
+              : undefined
+          }
+          autoCapitalize="words"
+          value={address}
+          onChangeText={setTypedAddress}
+          error={addressError}
+        />
+        {earlierAddress && earlierAddress !== address ? (
+          <Button
+            look="secondary"
+            icon="rotate-ccw"
+            label={`Use ${earlierAddress}`}
+            onPress={() => setTypedAddress(earlierAddress)}
+          />
+        ) : null}
+        <TextField
+          wraps
+          selectTextOnFocus={typedTitle === null}
+          label="Title"
+          placeholder="Same as the address"
+          value={title}
+          onChangeText={setTypedTitle}
+          error={titleError}
+        />
+        <View style={{ flexGrow: 1, maxHeight: 360 }} />
+        {endsAnother && (
+          <StatusLine
+            icon="info"
+            text="This ends the session that is active now"
+          />
+        )}
+        <Problem text={error} />
+        <Button
+          icon="camera"
+          label="Start"
+          busy={busy}
+          disabled={!hasAddress || Boolean(addressError ?? titleError)}
+          onPress={() => run(start)}
+        />
+      </ScrollingForm>
+      <DiscardGuard typed={Boolean(typedAddress || typedTitle)} />
+    </Screen>
+  );
+};

@@ -1,0 +1,30 @@
+import { Text, type TextProps } from 'react-native';
+import type { Tone } from '../../theme/palettes';
+import {
+  growthLimits,
+  typeStyles,
+  type TypeStyle,
+} from '../../theme/typeStyles';
+import { usePalette } from '../../theme/usePalette';
+
+interface ThemedTextProps extends TextProps {
+  kind?: TypeStyle;
+  tone?: Tone;
+}
+
+export const ThemedText = ({
+  kind = 'body',
+  tone = 'text',
+  style,
+  ...props
+}: ThemedTextProps) => (
+  <Text
+    maxFontSizeMultiplier={growthLimits[kind] ?? 2}
+    style={[
+      typeStyles[kind],
+      { color: usePalette()[tone], flexShrink: 1 },
+      style,
+    ]}
+    {...props}
+  />
+);

@@ -1,0 +1,4 @@
+import { useLive } from './useLive';
+import { useWorkspace } from './useWorkspace';
+
+export const useOnline = () => useLive(useWorkspace().status).online;
