@@ -4,8 +4,8 @@ import { useToast } from '../../hooks/useToast';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import type { SessionView } from '../../sync/views';
 import { isApproximate } from '../start/isApproximate';
-import { StatusLine } from '../ui/StatusLine';
 import { TextField } from '../ui/TextField';
+import { ThemedText } from '../ui/ThemedText';
 
 export const AddressEditor = ({ session }: { session: SessionView }) => {
   const { sessions } = useWorkspace();
@@ -19,12 +19,19 @@ export const AddressEditor = ({ session }: { session: SessionView }) => {
     <TextField
       wraps
       label="Address"
-      placeholder="Street and town"
+      icon="map-pin"
+      placeholder="Add the address"
       autoCapitalize="words"
-      aside={
+      trailing={
         session.locationSource === 'gps' &&
         isApproximate(session) && (
-          <StatusLine icon="crosshair" tone="warning" text="approximate" />
+          <ThemedText
+            kind="badge"
+            tone="warning"
+            style={{ marginRight: 12, flexShrink: 0 }}
+          >
+            approximate
+          </ThemedText>
         )
       }
       error={overflow}

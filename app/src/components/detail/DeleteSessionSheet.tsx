@@ -1,4 +1,5 @@
 import { countOf } from '@work-photos/shared/format/quantities';
+import { router } from 'expo-router';
 import { useCallback } from 'react';
 import { useLoaded } from '../../hooks/useLoaded';
 import { useWorkspace } from '../../hooks/useWorkspace';
@@ -6,7 +7,6 @@ import type { SessionView } from '../../sync/views';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { LoadingState } from '../ui/LoadingState';
 import { Problem } from '../ui/Problem';
-import { router } from 'expo-router';
 
 export const DeleteSessionSheet = ({
   session: { id, title },

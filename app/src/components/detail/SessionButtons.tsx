@@ -21,7 +21,7 @@ export const SessionButtons = ({ session }: { session: SessionView }) => {
   };
   return (
     <>
-      <BottomBar style={styles.bar}>
+      <BottomBar padded>
         <Button
           look={active ? 'secondary' : 'primary'}
           icon="share"
@@ -45,11 +45,5 @@ export const SessionButtons = ({ session }: { session: SessionView }) => {
 };
 
 const styles = StyleSheet.create({
-  bar: {
-    flexWrap: 'wrap',
-    gap: space.sm,
-    paddingVertical: 12,
-    paddingHorizontal: space.md,
-  },
   button: { flexGrow: 1, paddingHorizontal: space.sm },
 });

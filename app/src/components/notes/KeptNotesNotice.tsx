@@ -16,7 +16,8 @@ export const KeptNotesNotice = ({ session }: { session: SessionView }) => {
     <>
       <Notice
         icon="file-text"
-        text={`Two devices edited these notes. ${countOf(count, 'other version')} kept.`}
+        text="Two devices edited these notes"
+        detail={`Nothing was lost: ${countOf(count, 'other version')} kept`}
       >
         <Button
           look="plain"

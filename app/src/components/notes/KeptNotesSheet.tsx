@@ -55,8 +55,8 @@ export const KeptNotesSheet = ({
   return (
     <Sheet title="Other versions" onClose={onClose}>
       <ThemedText tone="quiet">
-        The last edit is the one on show. Restore puts this text in its place;
-        Dismiss deletes this text.
+        A later edit replaced this text. Restore brings it back, and Dismiss
+        deletes it.
       </ThemedText>
       {!versions && !error && <LoadingState />}
       {versions?.map((version) => (

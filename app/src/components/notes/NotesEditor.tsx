@@ -51,6 +51,7 @@ export const NotesEditor = ({ session }: { session: SessionView }) => {
     <View style={{ gap: space.sm }}>
       <TextField
         multiline
+        filled
         label="Notes"
         placeholder="What you found, what you did, what is left"
         aside={
@@ -84,5 +85,5 @@ export const NotesEditor = ({ session }: { session: SessionView }) => {
 
 const styles = StyleSheet.create({
   // Short enough to stand whole above the keyboard of a small phone.
-  notes: { minHeight: 72, maxHeight: 180 },
+  notes: { minHeight: 70, maxHeight: 180 },
 });

@@ -7,7 +7,7 @@ import { useToast } from '../../hooks/useToast';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import { palettes } from '../../theme/palettes';
 import { usePalette } from '../../theme/usePalette';
-import { bestEffort } from '../../sync/bestEffort';
+
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { SettingRow } from './SettingRow';
 
@@ -30,7 +30,7 @@ export const LocalCopies = () => {
   useFocusEffect(
     useCallback(() => {
       const measure = () =>
-        void bestEffort(photos.localCopies().then(setUsage));
+        void photos.localCopies().then(setUsage, () => setUsage(noCopies));
       measure();
       return unsent.subscribe(() => unsent.get().pending === 0 && measure());
     }, [photos, unsent]),

@@ -33,7 +33,7 @@ export const SettingsScreen = () => {
           <SettingRow
             icon="link"
             label="Shared links"
-            detail="See who can still open what, and revoke"
+            detail="Copy or revoke the links that still work"
             onPress={() => router.navigate('/links')}
           />
           <LocalCopies />

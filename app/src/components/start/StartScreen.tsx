@@ -3,11 +3,14 @@ import { addressField, titleField } from '@work-photos/shared/schemas/fields';
 import { router } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { Platform, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAction } from '../../hooks/useAction';
 import { useLive } from '../../hooks/useLive';
 import { useSite } from '../../hooks/useSite';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import { cameraRoute } from '../camera/cameraRoute';
+import { BottomBar } from '../ui/BottomBar';
 import { Button } from '../ui/Button';
 import { GlyphButton } from '../ui/GlyphButton';
 import { goBack } from '../ui/goBack';
@@ -25,6 +28,7 @@ export const StartScreen = () => {
   const { sessions } = useWorkspace();
   const { site, searching } = useSite();
   const [endsAnother] = useState(useLive(sessions.activeId) !== null);
+  const { bottom } = useSafeAreaInsets();
   const { run, busy, error } = useAction();
   // Null until typed, so that a late answer fills only what the user has not touched.
   const [typedAddress, setTypedAddress] = useState<string | null>(null);
@@ -111,22 +115,26 @@ export const StartScreen = () => {
           onChangeText={setTypedTitle}
           error={titleError}
         />
-        <View style={{ flexGrow: 1, maxHeight: 360 }} />
         {endsAnother && (
           <StatusLine
             icon="info"
-            text="This ends the session that is active now"
+            text="Starting ends the session that is active now"
           />
         )}
         <Problem text={error} />
-        <Button
-          icon="camera"
-          label="Start"
-          busy={busy}
-          disabled={!hasAddress || Boolean(addressError ?? titleError)}
-          onPress={() => run(start)}
-        />
       </ScrollingForm>
+      <KeyboardStickyView offset={{ opened: bottom }}>
+        <BottomBar padded>
+          <Button
+            icon="camera"
+            label="Start"
+            busy={busy}
+            disabled={!hasAddress || Boolean(addressError ?? titleError)}
+            style={{ flex: 1 }}
+            onPress={() => run(start)}
+          />
+        </BottomBar>
+      </KeyboardStickyView>
       <DiscardGuard typed={Boolean(typedAddress || typedTitle)} />
     </Screen>
   );

@@ -12,6 +12,8 @@ export interface TextFieldProps extends GrowingInputProps {
   label: string;
   /** Stands in the box, in place of a visible label. */
   icon?: GlyphName;
+  /** A tinted box with no outline, for text that is read more often than typed. */
+  filled?: boolean;
   error?: string | null;
   hint?: string;
   /** At the end of the label's line. */
@@ -23,6 +25,7 @@ export interface TextFieldProps extends GrowingInputProps {
 export const TextField = ({
   label,
   icon,
+  filled = icon !== undefined,
   error,
   hint,
   aside,
@@ -34,7 +37,7 @@ export const TextField = ({
 }: TextFieldProps) => {
   const palette = usePalette();
   const [focused, setFocused] = useState(false);
-  const restingEdge = icon ? palette.surface : palette.outline;
+  const restingEdge = filled ? palette.surface : palette.outline;
   const edge = focused ? palette.accent : restingEdge;
   return (
     <View style={styles.field}>
@@ -51,7 +54,7 @@ export const TextField = ({
           focused && {
             boxShadow: `0 0 0 1px ${error ? palette.danger : edge}`,
           },
-          icon && { backgroundColor: palette.surface },
+          filled && { backgroundColor: palette.surface },
         ]}
       >
         {icon && (
