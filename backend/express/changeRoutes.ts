@@ -21,7 +21,6 @@ export const changeRoutes = (services: Services) =>
       const page = await readChanges(services, ownerId, cursor);
       response.json({
         ...page,
-        epoch: services.epoch,
         sessions: page.sessions.map((row) => sessionReply(row, passes)),
         user: toUser(page.user),
         mediaPass: passes.forAccount(),

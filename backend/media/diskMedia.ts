@@ -11,26 +11,20 @@ import {
   writeFile,
 } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import type { Readable } from 'node:stream';
 import { Refusal } from '@work-photos/shared/errors';
 import type { PhotoSize } from '@work-photos/shared/protocol';
 import pLimit from 'p-limit';
-import type { MediaStore, StagedPhoto } from './mediaStore';
+import type { FileContent, MediaStore, StagedPhoto } from './mediaStore';
 import { syncFolder } from './syncFolder';
+import { unlessMissing } from './unlessMissing';
 
 // Photos stop short of filling the disk, so that notes and deletions can still be written.
 const FREE_SPACE_FLOOR = 256 * 1024 * 1024;
 
 const fileIn = (folder: string, size: PhotoSize) => join(folder, `${size}.jpg`);
 
-const writeDurably = (path: string, content: Readable | Buffer) =>
+const writeDurably = (path: string, content: FileContent) =>
   writeFile(path, content, { flush: true });
-
-const nullIfMissing = <Result>(operation: Promise<Result>) =>
-  operation.catch((error: NodeJS.ErrnoException) => {
-    if (error.code === 'ENOENT') return null;
-    throw error;
-  });
 
 // A file can land in a folder while it is being emptied.
 const removeTree = (path: string) =>
@@ -84,9 +78,11 @@ export const openDiskMedia = (
 
   return {
     stage,
-    read: (key, size) => nullIfMissing(readFile(pathOf(key, size))),
+    read: (key, size) => readFile(pathOf(key, size)).catch(unlessMissing),
     lengthOf: (key, size) =>
-      nullIfMissing(stat(pathOf(key, size)).then((file) => file.size)),
+      stat(pathOf(key, size))
+        .then((file) => file.size)
+        .catch(unlessMissing),
     stream: (key, size, range) =>
       createReadStream(pathOf(key, size), {
         ...range,
@@ -98,7 +94,7 @@ export const openDiskMedia = (
       try {
         await draft.write('preview', content);
         const written = fileIn(join(staging, draft.storageKey), 'preview');
-        await nullIfMissing(rename(written, pathOf(key, 'preview')));
+        await rename(written, pathOf(key, 'preview')).catch(unlessMissing);
       } finally {
         await draft.discard();
       }
@@ -109,14 +105,14 @@ export const openDiskMedia = (
       const fewAtATime = pLimit(4);
       await fewAtATime.map(folders, removeTree);
       await fewAtATime.map(new Set(folders.map(dirname)), (shard) =>
-        nullIfMissing(syncFolder(shard)),
+        syncFolder(shard).catch(unlessMissing),
       );
     },
 
     async removeIdleStaging(idleMs) {
-      for (const name of (await nullIfMissing(readdir(staging))) ?? []) {
+      for (const name of (await readdir(staging).catch(unlessMissing)) ?? []) {
         const path = join(staging, name);
-        const written = await nullIfMissing(lastWrite(path));
+        const written = await lastWrite(path).catch(unlessMissing);
         // File times come from the system's clock, so only that one can judge them.
         if (written !== null && Date.now() - written >= idleMs)
           await removeTree(path);

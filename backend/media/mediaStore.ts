@@ -7,12 +7,14 @@ export interface ByteRange {
   end: number;
 }
 
+export type FileContent = Buffer | AsyncIterable<Buffer>;
+
 /** One upload's files, which nothing serves until `store`. */
 export interface StagedPhoto {
   /** New for every upload, so that two uploads of one photo never share a file. */
   readonly storageKey: string;
   /** Replaces that size, and resolves once it would survive a power cut. */
-  write(size: PhotoSize, content: Readable | Buffer): Promise<void>;
+  write(size: PhotoSize, content: FileContent): Promise<void>;
   read(size: PhotoSize): Promise<Buffer>;
   store(): Promise<void>;
   /** Does nothing after `store`. */

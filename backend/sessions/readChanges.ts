@@ -25,11 +25,12 @@ const within = (
     lte(table.revision, upTo),
   );
 
+/** Null for a cursor of another epoch. */
 const revisionIn = (cursor: string | undefined, epoch: string) => {
   if (!cursor) return 0;
   const [, revision, itsEpoch] = /^(\d{1,15})\.(.+)$/.exec(cursor) ?? [];
   if (!revision) throw new Refusal('invalid_input', 'The cursor is not valid');
-  return itsEpoch === epoch ? Number(revision) : 0;
+  return itsEpoch === epoch ? Number(revision) : null;
 };
 
 /** A page ends on a revision and not on a row, so that it never splits a write. */
@@ -78,14 +79,16 @@ export const readChanges = async (
   const [user] = await db.select().from(users).where(eq(users.id, ownerId));
   if (!user) throw new Refusal('not_signed_in');
 
+  // A cursor from the future means that the database was put back by hand.
+  const restarted = seen === null || seen > user.revision;
   const { upTo, changed, deleted } = await readPage(db, {
     ownerId,
-    // A cursor from the future means that the database was put back by hand.
-    after: seen > user.revision ? 0 : seen,
+    after: restarted ? 0 : seen,
     upTo: user.revision,
   });
   return {
     user,
+    restarted,
     sessions: changed,
     deletedSessionIds: deleted.map(({ id }) => id),
     cursor: `${upTo}.${epoch}`,

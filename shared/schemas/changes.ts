@@ -10,10 +10,10 @@ export const changesQuery = z.object({
 /** One page of what changed in an account after a cursor, oldest change first. */
 export const changesReply = z.object({
   /**
-   * Changes when the server is restored from a backup. Revisions compare only
-   * within an epoch, and a cursor from another one reads from the beginning.
+   * The cursor could not be used, as after a restore from a backup, so this page
+   * starts from the beginning and revisions seen before it no longer compare.
    */
-  epoch: z.string(),
+  restarted: z.boolean(),
   sessions: z.array(sessionSchema),
   deletedSessionIds: z.array(z.string()),
   cursor: z.string(),
