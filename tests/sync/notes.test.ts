@@ -291,7 +291,7 @@ test('a caption waits for its photo, and then follows it', async () => {
     photos.get().photos[0].id,
     'Cracked tile',
   );
-  await world.settle();
+  await world.pass(SECOND);
   expect(phone.requests.filter(isEdit)).toEqual([]);
   await world.pass(10 * SECOND);
 
@@ -309,7 +309,7 @@ test('a refused edit is shown with its text, and holds up no other', async () =>
   const tooLong = 'x'.repeat(5001);
   type(phone, sessionId, tooLong);
   await phone.app.sessions.setTitle(sessionId, 'Roof');
-  await world.settle();
+  await world.pass(SECOND);
   expect(await rig.sessionsOnServer(phone)).toMatchObject([
     { title: 'Roof', notes: '' },
   ]);
@@ -340,7 +340,7 @@ test('a link shows the title as last edited, and needs a connection', async () =
   };
   phone.fault = times(1, isEdit, cut);
   await phone.app.sessions.setTitle(sessionId, 'Roof');
-  await world.settle();
+  await world.pass(SECOND);
   expect((await phone.app.links.create(link)).title).toBe('Roof');
 
   phone.connected.set(false);

@@ -16,6 +16,8 @@ export interface ActionContext {
   queue: UploadQueue;
 }
 
+const typedKinds = ['title', 'address', 'notes', 'caption'];
+
 /** Shows an edit at once and starts sending it. Resolves when it is on the device's disk. */
 export const submit = (
   { records, loop }: ActionContext,
@@ -23,7 +25,8 @@ export const submit = (
   change: Change,
 ) => {
   const written = records.outbox.add(sessionId, change);
-  void loop.run();
+  if (typedKinds.includes(change.kind)) loop.runAfterTyping();
+  else void loop.run();
   return written;
 };
 

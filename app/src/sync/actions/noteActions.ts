@@ -6,10 +6,10 @@ import { submit, type ActionContext } from './context';
 import { stampEdit } from './stampEdit';
 
 export const noteActions = (context: ActionContext) => {
-  const { records, api, loop } = context;
+  const { records, api } = context;
 
   const writeNotes = (sessionId: string, value: string, base: string | null) =>
-    records.outbox.add(sessionId, {
+    submit(context, sessionId, {
       kind: 'notes',
       value,
       base,
@@ -26,7 +26,6 @@ export const noteActions = (context: ActionContext) => {
       if (sessionFields(records, sessionId)?.notes === notes) return;
       void bestEffort(writeNotes(sessionId, notes, base));
       void bestEffort(strandUnsentWork(records, sessionId));
-      loop.runAfterTyping();
     },
 
     async noteVersions(sessionId: string) {

@@ -16,7 +16,6 @@ const cachedSession = sessionSchema
 export type CachedSession = z.infer<typeof cachedSession>;
 
 const feedPosition = z.object({
-  epoch: z.string(),
   cursor: z.string(),
   caughtUp: z.boolean(),
 });

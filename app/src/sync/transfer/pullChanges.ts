@@ -45,7 +45,7 @@ const resendLostNotes = async (
 
 const applyPage = async (records: Records, page: Changes) => {
   const { cache, photoLists, deleted, topics } = records;
-  if (cache.position && cache.position.epoch !== page.epoch) {
+  if (page.restarted) {
     cache.markStale();
     await Promise.all(
       photoLists.sessionIds().map((sessionId) => photoLists.forget(sessionId)),
@@ -70,7 +70,6 @@ const applyPage = async (records: Records, page: Changes) => {
   cache.setUser(page.user);
   renewMediaPass(records, page.mediaPass);
   cache.position = {
-    epoch: page.epoch,
     cursor: page.cursor,
     caughtUp: !page.more || Boolean(cache.position?.caughtUp),
   };
