@@ -7,12 +7,14 @@ import { syncPath } from './syncPath';
 const installSchema = z.object({
   secret: z.hex().length(64),
   epoch: z.uuid(),
-  /** False until the database is known to hold the epoch too. */
-  paired: z.boolean(),
+  /** Paired once the database is known to hold the epoch too. */
+  state: z.enum(['new', 'restoring', 'paired']),
 });
 export type Install = z.infer<typeof installSchema>;
 
-const pathIn = (dataDir: string) => join(dataDir, 'install.json');
+export const INSTALL_FILE = 'install.json';
+
+const pathIn = (dataDir: string) => join(dataDir, INSTALL_FILE);
 
 export const secretOf = ({ secret }: Install) => Buffer.from(secret, 'hex');
 

@@ -13,9 +13,14 @@ export const prepareInstall = (database: OpenDatabase, dataDir: string) =>
     const install = readInstallFile(dataDir) ?? {
       secret: randomBytes(32).toString('hex'),
       epoch: randomUUID(),
-      paired: false,
+      state: 'new',
     };
-    if (row ? row.epoch !== install.epoch : install.paired) {
+    if (!row && install.state === 'restoring') {
+      throw new StartFailure(
+        `The restore into ${dataDir} did not finish. Run it again.`,
+      );
+    }
+    if (row ? row.epoch !== install.epoch : install.state === 'paired') {
       throw new StartFailure(
         `The database and the data folder ${dataDir} belong to different installs. Check DATABASE_URL and DATA_DIR.`,
       );
@@ -24,8 +29,8 @@ export const prepareInstall = (database: OpenDatabase, dataDir: string) =>
       writeInstallFile(dataDir, install);
       await database.db.insert(installs).values({ epoch: install.epoch });
     }
-    if (!install.paired) {
-      writeInstallFile(dataDir, { ...install, paired: true });
+    if (install.state !== 'paired') {
+      writeInstallFile(dataDir, { ...install, state: 'paired' });
     }
     return install;
   });

@@ -1,9 +1,13 @@
 import { existsSync } from 'node:fs';
 import { program } from 'commander';
+import { backUp } from '../backup/backUp';
+import { restore } from '../backup/restore';
 import { readSettings } from '../config/settings';
 import { version } from '../config/version';
 import { explainFailure } from './explainFailure';
 import { printResetLink } from './printResetLink';
+import { progressBar } from './progressBar';
+import { say, warn } from './say';
 import { serve } from './serve';
 
 const settings = () => {
@@ -25,6 +29,29 @@ Settings come from the environment, or from .env in the current folder:
   .action(() => serve(settings()));
 
 program
+  .command('backup')
+  .description('copy records, photos and secret; stop the server first')
+  .argument('<folder>', 'a new or empty folder')
+  .action(async (folder: string) => {
+    const { missingPhotos } = await backUp(settings(), folder, progressBar());
+    say(`Backed up to ${folder}. Keep it private: it opens every account.`);
+    if (missingPhotos) {
+      warn(`Photos with no file in the data folder: ${missingPhotos}.`);
+    }
+  });
+
+program
+  .command('restore')
+  .description('fill an empty DATA_DIR and database from a backup')
+  .argument('<folder>', 'a folder that backup wrote')
+  .action(async (folder: string) => {
+    const damaged = await restore(settings(), folder, progressBar());
+    say('Restored. Start the server with the same settings.');
+    for (const file of damaged)
+      warn(`${file} is missing or damaged in the backup.`);
+  });
+
+program
   .command('reset-link')
   .description('print a link that lets someone choose a new password')
   .argument('<email>', "the account's email address")
@@ -33,6 +60,5 @@ program
 try {
   await program.parseAsync();
 } catch (error) {
-  process.stderr.write(`${explainFailure(error)}\n`);
-  process.exitCode = 1;
+  warn(explainFailure(error));
 }
