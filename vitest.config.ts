@@ -1,9 +1,9 @@
 import { defineConfig } from 'vitest/config';
 
-const suites = ['shared', 'api', 'sync', 'phone', 'ops'];
+// `hosting` needs PostgreSQL and Caddy, so `npm test` leaves it to `npm run test:hosting`.
+const suites = ['shared', 'api', 'sync', 'phone', 'ops', 'hosting'];
 
 export default defineConfig({
-  oxc: { jsx: { runtime: 'automatic' } },
   test: {
     globalSetup: 'tests/support/globalSetup.ts',
     // Generous, because no test measures time and machines get busy.

@@ -2,10 +2,7 @@ import fs from 'node:fs';
 import { join } from 'node:path';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 import { build as bundle } from 'esbuild';
-import { root, run } from './run.mjs';
-
-// Standard output is left to `npm pack`, whose callers read the file's name from it.
-const toStandardError = ['ignore', 2, 2];
+import { root, run, toStandardError } from './run.mjs';
 
 const buildBackend = async (output) => {
   const { dependencies } = JSON.parse(fs.readFileSync('package.json', 'utf8'));

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { root, run } from './run.mjs';
+import { root, run, toStandardError } from './run.mjs';
 
 const stampFile = join(root, 'node_modules/.installed-from');
 
@@ -17,14 +17,21 @@ export const install = () => {
   }
   console.error('Installing dependencies (a few minutes the first time)…');
   // Install scripts are off: no dependency needs one, and ours would build too soon.
-  run('npm', [
-    'install',
-    '--no-save',
-    '--include=dev',
-    '--ignore-scripts',
-    '--no-audit',
-    '--no-fund',
-    '--loglevel=error',
-  ]);
+  run(
+    'npm',
+    [
+      'install',
+      '--no-save',
+      '--include=dev',
+      '--ignore-scripts',
+      '--no-audit',
+      '--no-fund',
+      '--loglevel=error',
+      // These may be inherited from an npm that is installing or packing this package.
+      '--global=false',
+      '--dry-run=false',
+    ],
+    { stdio: toStandardError },
+  );
   writeFileSync(stampFile, lockHash());
 };

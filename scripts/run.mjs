@@ -3,6 +3,9 @@ import { fileURLToPath } from 'node:url';
 
 export const root = fileURLToPath(new URL('..', import.meta.url));
 
+/** Leaves standard output to `npm pack`, whose callers read the file's name from it. */
+export const toStandardError = ['ignore', 2, 2];
+
 /** Runs a command in the checkout, showing its output. If it fails, so does this process. */
 export const run = (command, args, { env, ...options } = {}) => {
   const { status, error } = spawnSync(command, args, {
