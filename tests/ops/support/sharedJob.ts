@@ -1,0 +1,48 @@
+import { expect } from 'vitest';
+import { apiClient, type ApiClient } from '../../support/apiClient';
+import { tinyJpeg } from '../../support/jpegs';
+import { createSession, uploadPhoto } from '../../support/records';
+
+export const awkwardNotes =
+  'Zoë said "50% \\ more" 🔧\r\n\tline\u2028two\'; --';
+
+export const shareSession = async (api: ApiClient, sessionId: string) => {
+  const { body } = await api.post('/links', {
+    scope: 'session',
+    sessionId,
+    expiresInDays: null,
+  });
+  return { id: body.id, url: body.url, path: new URL(body.url).pathname };
+};
+
+/** A session with notes, a photo and a link. */
+export const makeSharedJob = async (api: ApiClient) => {
+  const session = await createSession(api, { notes: awkwardNotes });
+  const picture = await tinyJpeg(7);
+  const photo = await uploadPhoto(api, session.id, { photo: picture });
+  return { session, photo, picture, link: await shareSession(api, session.id) };
+};
+
+/** Checks the job on the server at `url`, as its owner and as a client. */
+export const expectSharedJob = async (
+  url: string,
+  accessToken: string,
+  job: Awaited<ReturnType<typeof makeSharedJob>>,
+) => {
+  const owner = apiClient(url, accessToken);
+  const sessionPath = `/sessions/${job.session.id}`;
+  const { title, startedAt, lat } = job.session;
+  expect((await owner.get(sessionPath)).body).toMatchObject({
+    title,
+    startedAt,
+    lat,
+    notes: awkwardNotes,
+  });
+  const { photos } = (await owner.get(`${sessionPath}/photos`)).body;
+  const photo = photos.find(({ id }) => id === job.photo.id);
+  const { pathname, search } = new URL(photo.urls.original, url);
+  expect((await owner.get(pathname + search)).bytes).toEqual(job.picture);
+  const page = await apiClient(url).get(job.link.path);
+  expect(page.status).toBe(200);
+  expect(page.body).toContain(job.photo.id);
+};
