@@ -5,6 +5,7 @@ import { noteShotOwner } from '../../app/src/device/files/strayShots';
 import { saveToGallery } from '../../app/src/device/gallery';
 import { sensorJpeg } from './fakes/camera';
 import { writeToCache } from './fakes/fileSystem';
+import { serverUrl } from './fakes/networking';
 import { phone } from './fakes/phone';
 
 const { files, cache } = device;
@@ -138,7 +139,7 @@ describe('saving to the gallery', () => {
 
   test('saves nothing when the download is not a photo', async () => {
     await expect(
-      saveToGallery({ url: `${process.env.PHONE_SERVER_URL}/health` }, 'a.jpg'),
+      saveToGallery({ url: `${serverUrl}/health` }, 'a.jpg'),
     ).rejects.toThrow(/could not be downloaded/);
     expect(phone.gallery).toEqual([]);
   });

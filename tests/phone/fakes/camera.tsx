@@ -43,6 +43,7 @@ export class CameraView extends Component<{ onCameraReady(): void }> {
     this.phase = 'capturing';
     const fault = phone.cameraFaults.shift();
     const jpeg = await sensorJpeg();
+    await phone.captureEnds;
     if (this.phase !== 'capturing') {
       if (Platform.OS === 'android') return never;
       throw new Error('Camera unmounted during taking photo process');

@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
 import { request } from 'node:http';
 import { fileURLToPath } from 'node:url';
@@ -14,31 +15,30 @@ interface Outgoing {
   signal?: AbortSignal;
 }
 
+export const serverUrl = process.env.PHONE_SERVER_URL!;
+
 const inFlight = new Map<number, AbortController>();
 let lastId = 0;
 
-/** The radio. It notes every address, and connects only to this machine. */
-export const send = ({ url, body, ...options }: Outgoing) =>
-  new Promise<{ status: number; headers: object; body: Buffer }>(
-    (resolve, reject) => {
-      phone.requests.push(url);
-      if (phone.airplaneMode || !url.startsWith('http://127.0.0.1:'))
-        throw new Error('The Internet connection appears to be offline.');
-      request(url, { ...options, agent: false }, (response) => {
-        response.toArray().then(
-          (chunks) =>
-            resolve({
-              status: response.statusCode!,
-              headers: response.headers,
-              body: Buffer.concat(chunks),
-            }),
-          reject,
-        );
-      })
-        .on('error', reject)
-        .end(body);
-    },
+export const callServer = async ({ url, body, ...options }: Outgoing) => {
+  const [response] = await once(
+    request(url, { ...options, agent: false }).end(body),
+    'response',
   );
+  return {
+    status: response.statusCode as number,
+    headers: response.headers,
+    body: Buffer.concat(await response.toArray()),
+  };
+};
+
+/** The phone's radio. It notes every address, and connects only to the test's server. */
+export const send = async (outgoing: Outgoing) => {
+  phone.requests.push(outgoing.url);
+  if (phone.airplaneMode || !outgoing.url.startsWith(`${serverUrl}/`))
+    throw new Error('The Internet connection appears to be offline.');
+  return callServer(outgoing);
+};
 
 const BOUNDARY = 'native-boundary';
 
@@ -102,11 +102,21 @@ const run = async (id: number, outgoing: () => Outgoing) => {
 /** In place of RCTNetworking, so that axios, XMLHttpRequest and FormData are the ones that a phone runs. */
 export const networking = {
   addListener: DeviceEventEmitter.addListener.bind(DeviceEventEmitter),
-  sendRequest(...[method, , url, headers, data, , , , onCreated]: never[]) {
+  sendRequest(
+    method,
+    _name,
+    url,
+    headers,
+    data,
+    _type,
+    _incremental,
+    _timeout,
+    onCreated,
+  ) {
     const id = ++lastId;
     inFlight.set(id, new AbortController());
-    (onCreated as unknown as (id: number) => void)(id);
-    run(id, () => ({ method: method!, url: url!, ...encode(headers!, data) }));
+    onCreated(id);
+    run(id, () => ({ method, url, ...encode(headers, data) }));
   },
   abortRequest: (id: number) => inFlight.get(id)?.abort(),
 };

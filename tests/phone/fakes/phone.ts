@@ -25,6 +25,8 @@ const factoryState = () => ({
   locked: false,
   /** What the next captures do in place of giving a photo. */
   cameraFaults: [] as ('nothing' | 'silent' | 'error')[],
+  /** A test can hold a capture open with this. */
+  captureEnds: Promise.resolve(),
   /** Android keeps quiet about a save that a full disk cut short. */
   cutSavesShort: false,
   /** The app dies once this many more steps have changed the disk. */

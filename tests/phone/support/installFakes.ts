@@ -5,6 +5,7 @@ import { asyncStorage } from '../fakes/asyncStorage';
 import { backgroundTask, taskManager } from '../fakes/backgroundTasks';
 import { camera, CameraView } from '../fakes/camera';
 import { fileSystem } from '../fakes/fileSystem';
+import { ImageView } from '../fakes/ImageView';
 import { imageManipulator } from '../fakes/imageManipulator';
 import { networking, send } from '../fakes/networking';
 import { phone } from '../fakes/phone';
@@ -24,12 +25,17 @@ const expoModules: Record<string, object> = {
   FileSystem: fileSystem,
 };
 
+const expoViews: Record<string, object> = {
+  ExpoCamera: CameraView,
+  ExpoImage: ImageView,
+};
+
 const core = require('expo-modules-core');
 const { requireNativeModule, requireNativeViewManager } = core;
 core.requireNativeModule = (name: string) =>
   expoModules[name] ?? requireNativeModule(name);
 core.requireNativeViewManager = (name: string) =>
-  name === 'ExpoCamera' ? CameraView : requireNativeViewManager(name);
+  expoViews[name] ?? requireNativeViewManager(name);
 
 const replaceDefault = (path: string, fake: object) =>
   jest.doMock(path, () => ({ __esModule: true, default: fake }));
@@ -59,6 +65,38 @@ AppState.addEventListener = (type, listener) =>
     type === 'change' ? 'appStateDidChange' : type,
     listener,
   );
+
+// What only draws or moves is left to the libraries' own mocks.
+jest.mock('react-native-reanimated', () =>
+  require('react-native-reanimated/mock'),
+);
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...require('@gorhom/bottom-sheet/mock'),
+}));
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const box = (width: number, height: number) => () => ({
+    x: 0,
+    y: 0,
+    width,
+    height,
+  });
+  return {
+    ...jest.requireActual(
+      '@shopify/flash-list/dist/recyclerview/utils/measureLayout',
+    ),
+    measureParentSize: box(390, 844),
+    measureFirstChildLayout: box(390, 844),
+    measureItemLayout: box(130, 130),
+  };
+});
 
 Object.assign(globalThis, {
   XMLHttpRequest: require('react-native/Libraries/Network/XMLHttpRequest')

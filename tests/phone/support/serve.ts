@@ -1,8 +1,6 @@
-// Forked by startServer.cjs, because Jest cannot load the server's ES modules.
-import { build } from '../../support/build';
-import { startTestServer } from '../../support/testServer';
+// Forked by startServer.cjs, because Jest cannot load the harness's ES modules.
+import { startServerProcess } from '../../support/serverProcess';
 
-build('frontend');
-const server = await startTestServer();
-process.once('disconnect', () => server.stop().then(() => process.exit()));
-process.send!(server.url);
+const server = await startServerProcess();
+process.once('disconnect', () => server.stop());
+process.send!(`http://127.0.0.1:${server.port}`);
