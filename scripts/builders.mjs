@@ -43,7 +43,7 @@ const precompress = (file) => {
 const buildApp = (output) => {
   run('npx', ['expo', 'export', '--platform', 'web', '--output-dir', output], {
     cwd: join(root, 'app'),
-    stdio: toStandardError,
+    stdio: ['ignore', 'ignore', 'inherit'],
     env: { EXPO_OFFLINE: '1', NODE_ENV: 'production' },
   });
   fs.readdirSync(output, { recursive: true })

@@ -24,6 +24,7 @@ export const install = () => {
       '--no-save',
       '--include=dev',
       '--ignore-scripts',
+      '--prefer-offline',
       '--no-audit',
       '--no-fund',
       '--loglevel=error',

@@ -5,5 +5,6 @@ const { status } = spawnSync(process.execPath, [`${__dirname}/setUp.mjs`], {
   stdio: 'inherit',
 });
 if (status !== 0) process.exit(status ?? 1);
-// The server runs in this very process, so that npm's signals reach it.
+// npm's signals must reach the server, so it runs in this very process, and the
+// start script replaces its shell with `exec` (after `||` comes Windows, which has none).
 require('../bin/work-photo-organizer.cjs');

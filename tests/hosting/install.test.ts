@@ -25,7 +25,7 @@ const npm = async (cwd: string, ...args: string[]) => {
   const options = { cwd, env, maxBuffer: Infinity };
   const { stdout } = await promisify(execFile)(
     'npm',
-    [...args, '--no-audit', '--no-fund'],
+    [...args, '--prefer-offline', '--no-audit', '--no-fund'],
     options,
   );
   return stdout.trim();
