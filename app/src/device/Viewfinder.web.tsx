@@ -1,7 +1,11 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
 import type { ViewfinderProps } from './viewfinderProps';
 
-const copyFrame = async (video: HTMLVideoElement) => {
+const copyFrame = async (video: HTMLVideoElement | null) => {
+  // While the camera flips, or once it is unplugged, the frame would be black or stale.
+  const live =
+    video?.srcObject instanceof MediaStream && video.srcObject.active;
+  if (!live || video.readyState < video.HAVE_CURRENT_DATA) return undefined;
   const canvas = new OffscreenCanvas(video.videoWidth, video.videoHeight);
   canvas.getContext('2d')?.drawImage(video, 0, 0);
   return URL.createObjectURL(
@@ -38,8 +42,7 @@ export const Viewfinder = ({
   }, [facing]);
 
   useImperativeHandle(ref, () => ({
-    takeShot: async () =>
-      video.current ? copyFrame(video.current) : undefined,
+    takeShot: () => copyFrame(video.current),
   }));
 
   return (

@@ -41,7 +41,7 @@ export interface ListedPhotoFile extends PhotoFile {
 /** React Native sends a file that is described by its URI; a browser sends a Blob. */
 export type UploadPart = Blob | { uri: string; name: string; type: string };
 
-/** Each file appears whole or not at all, and writing to one that exists replaces it. */
+/** Each file appears whole or not at all. Writing to one that exists replaces it, and a kill just then leaves only the source. */
 export interface PhotoFiles {
   /** Moves a fresh shot out of the camera's cache. */
   takeIn(cameraUri: string, to: PhotoFile): Promise<void>;
@@ -49,7 +49,6 @@ export interface PhotoFiles {
   compress(from: PhotoFile, to: PhotoFile, longEdge: number): Promise<void>;
   /** In lower-case hex. */
   sha256(file: PhotoFile): Promise<string>;
-  exists(file: PhotoFile): Promise<boolean>;
   move(from: PhotoFile, to: PhotoFile): Promise<void>;
   /** A missing file is no error. */
   remove(file: PhotoFile): Promise<void>;

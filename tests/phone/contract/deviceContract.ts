@@ -129,8 +129,7 @@ export const deviceContract = (
       const shot = await stored(newFile(), Buffer.from('not a picture'));
       const photo = { ...shot, part: 'photo' } as const;
       await expect(files.compress(shot, photo, 400)).rejects.toBeDefined();
-      expect(await files.exists(photo)).toBe(false);
-      expect(await files.exists(shot)).toBe(true);
+      expect(await files.list('pending', shot.userId)).toMatchObject([shot]);
     });
 
     test('a move replaces its target, and repeating it harms nothing', async () => {

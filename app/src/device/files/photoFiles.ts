@@ -30,8 +30,6 @@ export const photoFiles: PhotoFiles = {
       await digest(CryptoDigestAlgorithm.SHA256, await diskFile(file).bytes()),
     ),
 
-  exists: async (file) => diskFile(file).exists,
-
   async move(from, to) {
     placePhoto(diskFile(from), to);
     pruneSessionFolder(from);

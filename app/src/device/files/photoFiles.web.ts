@@ -12,10 +12,8 @@ interface StoredFile {
 
 const { table, startingWith } = openBrowserTable<StoredFile>('photos');
 
-const find = (file: PhotoFile) => get<StoredFile>(photoPath(file), table);
-
 const read = async (file: PhotoFile) => {
-  const stored = await find(file);
+  const stored = await get<StoredFile>(photoPath(file), table);
   if (!stored) throw new Error('The file is missing');
   return stored;
 };
@@ -27,6 +25,8 @@ export const photoFiles: PhotoFiles = {
   async takeIn(cameraUri, to) {
     await write(to, await (await fetch(cameraUri)).blob());
     URL.revokeObjectURL(cameraUri);
+    // A browser that is short of space may otherwise evict photos that have not uploaded.
+    void navigator.storage.persist();
   },
 
   // The manipulator's browser build encodes a PNG at every step and never frees it.
@@ -52,8 +52,6 @@ export const photoFiles: PhotoFiles = {
     const bytes = await (await read(file)).blob.arrayBuffer();
     return toHex(await crypto.subtle.digest('SHA-256', bytes));
   },
-
-  exists: async (file) => (await find(file)) !== undefined,
 
   async move(from, to) {
     const stored = await read(from);
