@@ -43,6 +43,11 @@ export const shareRoutes = (services: Services) =>
       compression(),
       express.static(assetsFolder, { immutable: true, maxAge: '1y' }),
     )
+    // Browsers ask for this when they show a photo by itself.
+    .get(
+      '/favicon.ico',
+      (_request, response) => void response.status(204).end(),
+    )
     .use(publicPaths, () => {
       throw new Refusal('link_unavailable');
     })

@@ -1,6 +1,6 @@
 import { Refusal } from '@work-photos/shared/errors';
 import { eq, sql } from 'drizzle-orm';
-import { DATABASE_FLOOR_BYTES, freeBytes } from '../boot/freeBytes';
+import { databaseDiskIsFull } from '../boot/freeBytes';
 import type { Services } from '../boot/services';
 import { links } from '../db/models/links';
 import { batchByTick } from './batchByTick';
@@ -9,11 +9,7 @@ import { batchByTick } from './batchByTick';
 export const viewCounter = ({ db, log, settings }: Services) => {
   const count = batchByTick(async (linkIds: readonly string[]) => {
     // A write to a full disk would stop the embedded database, and every link with it.
-    if (
-      !settings.databaseUrl &&
-      freeBytes(settings.dataDir) < DATABASE_FLOOR_BYTES
-    )
-      throw new Refusal('disk_full');
+    if (databaseDiskIsFull(settings)) throw new Refusal('disk_full');
     for (const linkId of new Set(linkIds)) {
       const views = linkIds.filter((id) => id === linkId).length;
       await db

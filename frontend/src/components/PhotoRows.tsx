@@ -12,7 +12,9 @@ export interface PhotoRowsProps {
 }
 
 const MOST_SHOWN_LARGE = 4;
+const FEW = 12;
 const MOST_IN_A_ROW = 10;
+const PANORAMA_RATIO = 2.4;
 
 export const PhotoRows = (props: PhotoRowsProps) => {
   const { token, pass, timeZone, photos, photoCount, earlierCount } = props;
@@ -22,6 +24,7 @@ export const PhotoRows = (props: PhotoRowsProps) => {
   return (
     <div
       className="rows"
+      data-few={photoCount <= FEW || undefined}
       data-large={large || undefined}
       data-token={token}
       data-pass={pass}
@@ -37,7 +40,7 @@ export const PhotoRows = (props: PhotoRowsProps) => {
           pass={pass}
           timeZone={timeZone}
           urgent={index === 0}
-          large={large}
+          large={large || photo.width > photo.height * PANORAMA_RATIO}
         />
       ))}
       {/* Unseen tiles fill the last row, so that it is as tall as the others. */}

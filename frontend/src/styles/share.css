@@ -124,10 +124,20 @@ footer {
 
   .download {
     flex-direction: row-reverse;
+    gap: 0;
+
+    p {
+      width: 7rem;
+      white-space: nowrap;
+    }
   }
 
   .rows {
     padding: 0 var(--margin);
+
+    &[data-few] {
+      --row: clamp(170px, 21vw, 300px);
+    }
 
     &[data-large] {
       --row: min(30vw, 460px);

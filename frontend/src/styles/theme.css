@@ -4,10 +4,10 @@
 @import '@mantine/core/styles/Text.css';
 @import '@mantine/core/styles/Title.css';
 
-/* `optional` never swaps after the first paint, so nothing moves. */
+/* Roboto arrives after the first paint, so no box's size or place may depend on it. */
 @font-face {
   font-family: Roboto;
-  font-display: optional;
+  font-display: swap;
   src:
     local('Roboto'),
     url('@fontsource/roboto/files/roboto-latin-400-normal.woff2');

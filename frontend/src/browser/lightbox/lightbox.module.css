@@ -96,3 +96,14 @@
   color: #d0dada;
   font-size: 0.875rem;
 }
+
+@media (min-width: 600px) {
+  .details {
+    text-align: center;
+  }
+
+  .time {
+    justify-content: center;
+    gap: 24px;
+  }
+}
