@@ -1,0 +1,72 @@
+import { createLog } from '../../backend/boot/log';
+import { openStorage } from '../../backend/boot/openStorage';
+import type { Services } from '../../backend/boot/services';
+import { readSettings } from '../../backend/config/settings';
+import { openDiskMedia } from '../../backend/media/diskMedia';
+import type { ApiClient } from './apiClient';
+import { createSession, seedPhotos, uploadPhoto, type Upload } from './records';
+import { startServerProcess } from './serverProcess';
+import { createTestStorage } from './testStorage';
+
+/** By default a 7-day link to the whole session. */
+export const createLink = async (
+  api: ApiClient,
+  sessionId: string,
+  fields: Record<string, unknown> = {},
+) => {
+  const wanted = { scope: 'session', sessionId, expiresInDays: 7, ...fields };
+  const { status, body } = await api.post('/links', wanted);
+  if (status !== 201) throw new Error(`${status}: ${JSON.stringify(body)}`);
+  return body;
+};
+
+/** A new session with these photos, and a link to it. */
+export const shareSession = async (
+  api: ApiClient,
+  uploads: Upload[] = [{}, {}, {}],
+  sessionFields?: Record<string, unknown>,
+) => {
+  const session = await createSession(api, sessionFields);
+  const photos = [];
+  for (const upload of uploads)
+    photos.push(await uploadPhoto(api, session.id, upload));
+  return { session, photos, link: await createLink(api, session.id) };
+};
+
+const attributes = (html: string, pattern: RegExp) =>
+  Array.from(html.matchAll(pattern), ([, value]) => value);
+
+/** The addresses that a share page hands out. */
+export const addressesIn = (html: string) => ({
+  thumbnails: attributes(html, /<img src="([^"]+)"/g),
+  tiles: attributes(html, /<a href="([^"]+\/photos\/[^"]+)"/g),
+  archive: attributes(html, /href="([^"]+\/download)"/g)[0],
+  next: attributes(html, /rel="next" href="([^"]+)"/g)[0],
+  cover: attributes(html, /og:image" content="([^"]+)"/g)[0],
+});
+
+/** The built server, with a link to a session of each size. Their photos repeat `pictures`. */
+export const startServerWithLinks = async (
+  counts: number[],
+  pictures?: Buffer[],
+) => {
+  const { env, dataDir, remove } = await createTestStorage();
+  const first = await startServerProcess({ env });
+  const account = await first.signUp();
+  const sessions = await Promise.all(counts.map(() => createSession(account)));
+  await first.stop();
+
+  const log = createLog(process.stderr);
+  const { db, close } = await openStorage(readSettings(env), log, {});
+  const services = { db, media: openDiskMedia(dataDir) } as Services;
+  for (const [index, session] of sessions.entries())
+    await seedPhotos(services, session, counts[index], pictures);
+  await close();
+
+  const server = await startServerProcess({ env });
+  const owner = await server.signIn(account.email);
+  const links = await Promise.all(
+    sessions.map(({ id }) => createLink(owner, id)),
+  );
+  return { ...server, owner, links, stop: () => server.stop().then(remove) };
+};
