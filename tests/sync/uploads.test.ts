@@ -327,3 +327,10 @@ test('there is no room for a shot under 200 MB', async () => {
   phone.storage.freeBytes = 200 * 2 ** 20;
   expect(await phone.app.photos.hasRoom()).toBe(true);
 });
+
+test('a time zone that the server does not know keeps no photo from it', async () => {
+  const phone = await rig.signedUpPhone();
+  phone.timeZone = 'GMT+0530';
+  await rig.shoot(phone, await rig.startSession(phone), 'a');
+  await expectDelivered(phone, ['a']);
+});

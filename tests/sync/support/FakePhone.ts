@@ -30,6 +30,7 @@ export class FakePhone {
   connected = createSignal();
   foreground = createSignal();
   clockErrorMs = 0;
+  timeZone = 'America/Chicago';
   fault = null;
   requests = [];
   /** The app dies once this many more calls to the device or the network have been made. */
@@ -113,7 +114,7 @@ export class FakePhone {
         now,
         after: (delayMs, callback) =>
           this.world.after(delayMs, () => life.alive && callback()),
-        timeZone: () => 'America/Chicago',
+        timeZone: () => this.timeZone,
       },
     };
   }

@@ -1,8 +1,16 @@
 import type { Stamped } from '@work-photos/shared/rules/lastWriteWins';
-import type { Session } from '@work-photos/shared/schemas/session';
+import type { NewSession, Session } from '@work-photos/shared/schemas/session';
+import { refusalCode } from '../../api/failures';
 import type { RecordCalls } from '../../api/recordCalls';
 import type { Edit } from '../records/edits';
 import type { Records } from '../records/openRecords';
+
+/** A phone can name a time zone that the server does not know, which must not strand its photos. */
+const createInAnyZone = (api: RecordCalls, session: NewSession) =>
+  api.createSession(session).catch((error: unknown) => {
+    if (refusalCode(error) !== 'invalid_input') throw error;
+    return api.createSession({ ...session, timeZone: 'UTC' });
+  });
 
 /** Makes an edit's call and records the reply. For a stamped field, gives the version that now stands. */
 export const deliverEdit = async (
@@ -21,7 +29,7 @@ export const deliverEdit = async (
     case 'create': {
       const { notes, updatedAt } = change;
       keep(
-        await api.createSession({
+        await createInAnyZone(api, {
           ...change.origin,
           id: sessionId,
           notes,
