@@ -1,9 +1,13 @@
+import { SECOND } from '@work-photos/shared/durations';
 import type { PhotoSize } from '@work-photos/shared/protocol';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { device } from '../device/device';
 import type { PhotoSource } from '../sync/views';
 import { useLive } from './useLive';
 import { useWorkspace } from './useWorkspace';
+
+// An image that was just given the URI may not have started to read it.
+const RELEASE_DELAY = 5 * SECOND;
 
 /** Where an image can read a photo: its file on the device if it has one, else a signed URL. */
 export const usePhotoUri = (
@@ -32,10 +36,12 @@ export const usePhotoUri = (
     let wanted = true;
     // A file that has just moved is followed by a new source.
     const opening = open().catch(() => null);
-    void opening.then((handle) => wanted && handle && setOpened(handle));
+    void opening.then((handle) => wanted && setOpened(handle));
     return () => {
       wanted = false;
-      void opening.then((handle) => handle?.release());
+      void opening.then(
+        (handle) => handle && setTimeout(handle.release, RELEASE_DELAY),
+      );
     };
   }, [fileKey]);
 

@@ -235,5 +235,6 @@ test('a second tab takes over, and the first can take it back', async ({
 
   await button(page, 'Use here').click();
   await expect(button(second, 'Use here')).toBeVisible();
+  await openSession(page, SITE);
   await expect(field(page, 'Notes')).toHaveValue('Second tab');
 });

@@ -1,6 +1,6 @@
 import { router, useIsFocused } from 'expo-router';
 import { useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { cameraAccess, type CameraAccess } from '../../device/cameraPermission';
 import { CameraPreview, type CameraHandle } from '../../device/CameraPreview';
@@ -80,7 +80,9 @@ export const CameraScreen = ({ sessionId }: { sessionId: string }) => {
               : undefined
           }
         >
-          <FlashButton flash={flash} onChange={setFlash} />
+          {Platform.OS !== 'web' && (
+            <FlashButton flash={flash} onChange={setFlash} />
+          )}
         </HeaderBar>
         <CameraNotices
           sessionGone={!session}

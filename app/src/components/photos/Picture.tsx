@@ -36,6 +36,7 @@ export const Picture = ({ source, size, fit, fallback }: PictureProps) => {
       allowDownscaling={size !== 'original'}
       accessibilityLabel=""
       draggable={false}
+      loading="eager"
       onError={() => setFailedAttempt(attempt)}
       style={StyleSheet.absoluteFill}
     />

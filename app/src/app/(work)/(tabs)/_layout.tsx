@@ -1,16 +1,12 @@
 import { Tabs } from 'expo-router/js-tabs';
-import { Platform } from 'react-native';
 import { MainTabs } from '../../../components/shell/MainTabs';
+import { ScreenSlot } from '../../../components/shell/ScreenSlot';
 
 export default function TabsLayout() {
   return (
     <Tabs
-      screenOptions={({ navigation }) => ({
-        headerShown: false,
-        // A browser would leave the other tab's controls within reach of the Tab key.
-        sceneStyle: Platform.OS === 'web' &&
-          !navigation.isFocused() && { display: 'none' },
-      })}
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <ScreenSlot>{children}</ScreenSlot>}
       tabBar={(props) => <MainTabs {...props} />}
     >
       <Tabs.Screen name="index" />
