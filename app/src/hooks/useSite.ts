@@ -1,12 +1,16 @@
-import { MINUTE } from '@work-photos/shared/durations';
+import { MINUTE, SECOND } from '@work-photos/shared/durations';
+import { limits } from '@work-photos/shared/limits';
+import { metresBetween } from '@work-photos/shared/rules/distance';
 import { useAtomValue } from 'jotai';
 import { useEffect, useState } from 'react';
-import { lastSiteAtom } from '../atoms/lastSiteAtom';
+import { lastSiteAtom, type Site } from '../atoms/lastSiteAtom';
 import { findSite } from './findSite';
 import { useWorkspace } from './useWorkspace';
 
 // An older fix may be from the last job.
 const STILL_HERE = MINUTE;
+// On a weak signal the user is asked to type, rather than wait for the server.
+const ADDRESS_PATIENCE = 4 * SECOND;
 
 /** Where the user stands: the fix from the app's opening at once, then a fresh one. */
 export const useSite = () => {
@@ -19,15 +23,28 @@ export const useSite = () => {
   const [searching, setSearching] = useState(true);
 
   useEffect(() => {
+    // The early address stands in for a fresh one, but only at the same site.
+    const completed = (fresh: Site) =>
+      early &&
+      !fresh.address &&
+      metresBetween(early.fix, fresh.fix) <= limits.sameSiteMetres
+        ? { ...fresh, address: early.address }
+        : fresh;
     void findSite(sessions, {
       ask: true,
-      // The early address stays on show until the fresh one is known.
-      onFix: (fresh) => setSite({ ...fresh, address: early?.address ?? null }),
+      onFix: (fresh) => setSite(completed(fresh)),
     }).then((found) => {
-      setSite(found ?? early);
+      setSite(found ? completed(found) : early);
       setSearching(false);
     });
   }, [sessions, early]);
+
+  const hasFix = site !== null;
+  useEffect(() => {
+    if (!hasFix) return;
+    const timer = setTimeout(() => setSearching(false), ADDRESS_PATIENCE);
+    return () => clearTimeout(timer);
+  }, [hasFix]);
 
   return { site, searching };
 };

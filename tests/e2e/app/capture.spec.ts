@@ -1,41 +1,6 @@
 import { createSession } from '../../support/records';
-import {
-  allowLocation,
-  BOULDER,
-  button,
-  field,
-  goOffline,
-  goOnline,
-  offlineErrors,
-  shown,
-  signIn,
-  tab,
-  takePhotos,
-  tiles,
-} from './actions';
+import { button, field, shown, takePhotos, tiles } from './actions';
 import { expect, SITE, test } from './appTest';
-import { holdRequests, uploadUrl } from './holdRequests';
-
-test('a late address never replaces typing, a rough fix is marked, and leaving asks first', async ({
-  page,
-  account,
-}) => {
-  await allowLocation(page, { ...BOULDER, accuracy: 900 });
-  const lookUps = await holdRequests(page, 'POST', /\/geocode$/);
-  await signIn(page, account.email);
-  await tab(page, 'Camera').click();
-  await field(page, 'Address').fill('Pump house');
-  lookUps.release();
-  await expect(shown(page, /approximate/)).toBeVisible();
-  await expect(field(page, 'Address')).toHaveValue('Pump house');
-
-  await field(page, 'Title').fill(' ');
-  await expect(shown(page, 'The title cannot be blank')).toBeVisible();
-  await expect(button(page, 'Start')).toBeDisabled();
-  await button(page, 'Cancel').click();
-  await button(page, 'Leave').click();
-  await expect(shown(page, 'No sessions yet')).toBeVisible();
-});
 
 test('a burst of taps and an instant Done keep every shot', async ({
   page,
@@ -107,25 +72,6 @@ test('a refused camera is explained', async ({ page, visitSession }) => {
   await expect(button(page, 'Take photo')).toBeHidden();
 });
 
-test('an upload that a proxy refuses names its cause, and Retry sends it', async ({
-  page,
-  visitSession,
-  guard,
-}) => {
-  guard.allow(/status of 413/);
-  await visitSession(page);
-  await page.route(uploadUrl, (route) =>
-    route.fulfill({ status: 413, body: 'Too large' }),
-  );
-  await button(page, 'Add photos').click();
-  await takePhotos(page, 2);
-  await button(page, 'Done').click();
-  await expect(shown(page, /^2 (waiting|failed): .*large/)).toBeVisible();
-  await page.unrouteAll();
-  await button(page, 'Retry all').click();
-  await expect(shown(page, 'All 2 photos uploaded')).toBeVisible();
-});
-
 test('an open camera keeps its session when another device starts one', async ({
   page,
   account,
@@ -151,25 +97,4 @@ test('an open camera keeps its session when another device starts one', async ({
         (await account.get(`/sessions/${session.id}`)).body.photoCount,
     )
     .toBe(1);
-});
-
-test('photos for a session deleted elsewhere can be moved to a new one', async ({
-  page,
-  account,
-  session,
-  visitSession,
-  guard,
-}) => {
-  guard.allow(offlineErrors, /status of (404|410)/);
-  await visitSession(page);
-  await goOffline(page);
-  await button(page, 'Add photos').click();
-  await takePhotos(page, 2);
-  await button(page, 'Done').click();
-  await button(page, 'Back').click();
-  await account.delete(`/sessions/${session.id}`);
-  await goOnline(page);
-  await expect(shown(page, /still has 2 photos/)).toBeVisible();
-  await button(page, 'Move to a new session').click();
-  await expect(tiles(page, 'uploaded')).toHaveCount(2);
 });

@@ -85,3 +85,21 @@ test("the date range goes by the site's own day", async ({ page, account }) => {
   await button(page, 'Clear dates').click();
   await expect(page.getByRole('link')).toHaveCount(2);
 });
+
+test('"Last month" takes the whole of that month and no more', async ({
+  page,
+  account,
+}) => {
+  for (const day of ['2024-01-31', '2024-02-01', '2024-02-29', '2024-03-01'])
+    await createSession(account, {
+      address: `Job of ${day}`,
+      startedAt: `${day}T18:00:00Z`,
+    });
+  await page.clock.setSystemTime('2024-03-15T12:00:00Z');
+  await signIn(page, account.email);
+  await button(page, 'Filter by date').click();
+  await button(page, 'Last month').click();
+  await expect(page.getByRole('link')).toHaveCount(2);
+  await expect(card(page, '2024-02-01')).toBeVisible();
+  await expect(card(page, '2024-02-29')).toBeVisible();
+});

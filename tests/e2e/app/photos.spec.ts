@@ -126,3 +126,31 @@ test('Add photos reopens an ended session', async ({
   await button(page, 'Add photos').click();
   await status().toBe('active');
 });
+
+test('a screen that crashes says so, and comes back', async ({
+  page,
+  account,
+  session,
+  visitSession,
+  guard,
+}) => {
+  guard.allow(/No dates today/);
+  await uploadPhoto(account, session.id);
+  await visitSession(page);
+  await expectLoadedImages(page, 1);
+  const mend = await page.evaluateHandle(() => {
+    const { prototype } = Intl.DateTimeFormat;
+    const working = Object.getOwnPropertyDescriptor(prototype, 'format')!;
+    Object.defineProperty(prototype, 'format', {
+      get() {
+        throw new Error('No dates today');
+      },
+    });
+    return () => void Object.defineProperty(prototype, 'format', working);
+  });
+  await tiles(page).click();
+  await expect(shown(page, 'Something went wrong')).toBeVisible();
+  await mend.evaluate((repair) => repair());
+  await button(page, 'Try again').click();
+  await expect(shown(page, '1 of 1')).toBeVisible();
+});

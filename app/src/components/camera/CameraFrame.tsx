@@ -17,7 +17,9 @@ export const CameraFrame = ({
   const window = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
   const room = window.height - top - bottom - HEADER_HEIGHT;
-  const width = Math.min(window.width, (room * 3) / 4);
+  const clearHeight =
+    window.width > window.height ? room - CONTROLS_HEIGHT : room;
+  const width = Math.min(window.width, (clearHeight * 3) / 4);
   const height = (width * 4) / 3;
   const spare = Math.max(0, room - CONTROLS_HEIGHT - height);
   return (

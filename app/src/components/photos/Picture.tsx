@@ -1,6 +1,7 @@
+import { SECOND } from '@work-photos/shared/durations';
 import type { PhotoSize } from '@work-photos/shared/protocol';
 import { Image } from 'expo-image';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useOnline } from '../../hooks/useOnline';
 import { usePhotoUri } from '../../hooks/usePhotoUri';
@@ -18,11 +19,17 @@ interface PictureProps {
 export const Picture = ({ source, size, fit, fallback }: PictureProps) => {
   const image = usePhotoUri(source, size);
   const online = useOnline();
-  // A failed image is tried again with a renewed signature, or when the connection changes.
+  // A failed image is tried again with a renewed signature, when the connection changes, and after a pause.
   const attempt = `${image?.uri} ${online}`;
   const [failedAttempt, setFailedAttempt] = useState<string | null>(null);
   if (failedAttempt !== null && failedAttempt !== attempt)
     setFailedAttempt(null);
+
+  useEffect(() => {
+    if (failedAttempt === null || !online) return;
+    const timer = setTimeout(() => setFailedAttempt(null), 10 * SECOND);
+    return () => clearTimeout(timer);
+  }, [failedAttempt, online]);
 
   if (!image) return source.local || online ? null : fallback;
   if (failedAttempt === attempt) return fallback;

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useLive } from '../../hooks/useLive';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import type { PhotoView } from '../../sync/views';
-import { space } from '../../theme/metrics';
+import { radius, space } from '../../theme/metrics';
 import { darkroom } from '../../theme/palettes';
 import { AlwaysDark } from '../../theme/usePalette';
 import { Glyph } from '../ui/Glyph';
@@ -38,7 +38,7 @@ export const UploadBadge = ({
   return (
     <AlwaysDark value>
       <View style={styles.badge}>
-        <Row style={styles.words}>
+        <Row style={[styles.words, compact && styles.corner]}>
           <Glyph name={icon} tone={tone} size={13} />
           {!compact && (
             <ThemedText kind="badge" tone={tone} numberOfLines={1}>
@@ -60,7 +60,12 @@ const styles = StyleSheet.create({
     left: 0,
     right: 0,
     bottom: 0,
+  },
+  words: {
+    justifyContent: 'center',
+    columnGap: space.xs,
+    padding: 3,
     backgroundColor: darkroom.scrim,
   },
-  words: { justifyContent: 'center', columnGap: space.xs, padding: 3 },
+  corner: { alignSelf: 'flex-end', borderTopLeftRadius: radius.control },
 });

@@ -5,8 +5,10 @@ import { space } from '../../theme/metrics';
 import { usePalette } from '../../theme/usePalette';
 import { Button } from '../ui/Button';
 import { Problem } from '../ui/Problem';
+import { Row } from '../ui/Row';
 import { Sheet } from '../ui/Sheet';
 import { ThemedText } from '../ui/ThemedText';
+import { datePresets } from './datePresets';
 
 interface DateRangeSheetProps {
   filter: SessionFilter;
@@ -29,6 +31,20 @@ export const DateRangeSheet = ({
     filter.from !== null && filter.to !== null && filter.from > filter.to;
   return (
     <Sheet title="Date range" onClose={onClose}>
+      <Row wrap style={{ rowGap: space.sm }}>
+        {datePresets().map(({ label, ...range }) => (
+          <Button
+            key={label}
+            look="secondary"
+            label={label}
+            style={{ flexGrow: 1, paddingHorizontal: space.sm }}
+            onPress={() => {
+              onChange({ ...filter, ...range });
+              onClose();
+            }}
+          />
+        ))}
+      </Row>
       {ends.map(([end, label]) => (
         <View key={end} style={{ gap: space.xs }}>
           <ThemedText kind="label">{label}</ThemedText>

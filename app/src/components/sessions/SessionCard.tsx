@@ -14,7 +14,13 @@ import { Touchable } from '../ui/Touchable';
 
 const COVER = 96;
 
-export const SessionCard = ({ sessionId }: { sessionId: string }) => {
+interface SessionCardProps {
+  sessionId: string;
+  /** Puts a wide cover above the words. */
+  stacked: boolean;
+}
+
+export const SessionCard = ({ sessionId, stacked }: SessionCardProps) => {
   const session = useSession(sessionId);
   const online = useOnline();
   const palette = usePalette();
@@ -25,10 +31,13 @@ export const SessionCard = ({ sessionId }: { sessionId: string }) => {
     <Touchable
       role="link"
       onPress={() => router.navigate(`/session/${sessionId}`)}
-      style={styles.card}
+      style={[styles.card, stacked ? styles.stack : styles.row]}
     >
-      <Thumbnail source={session.cover} style={styles.cover} />
-      <View style={styles.words}>
+      <Thumbnail
+        source={session.cover}
+        style={stacked ? styles.wideCover : styles.cover}
+      />
+      <View style={[styles.words, !stacked && styles.wordsBeside]}>
         <ThemedText kind="subtitle" numberOfLines={2}>
           {title}
         </ThemedText>
@@ -67,14 +76,16 @@ export const SessionCard = ({ sessionId }: { sessionId: string }) => {
 
 const styles = StyleSheet.create({
   card: {
-    flexDirection: 'row',
-    gap: 12,
     minHeight: COVER + space.md,
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
   },
+  row: { flexDirection: 'row', gap: 12 },
+  stack: { gap: space.sm, paddingBottom: space.md },
+  wideCover: { aspectRatio: 3 / 2, borderRadius: radius.control },
   cover: { width: COVER, height: COVER, borderRadius: radius.control },
-  words: { flex: 1, gap: 2, justifyContent: 'center' },
+  words: { gap: 2 },
+  wordsBeside: { flex: 1, justifyContent: 'center' },
   tag: {
     position: 'absolute',
     left: space.md,

@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { useDeferredValue, useState } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useDeferredValue, useEffect, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useSessionIds } from '../../hooks/useSessionIds';
@@ -17,20 +17,30 @@ import { SessionFilters } from './SessionFilters';
 import { StartSessionButton } from './StartSessionButton';
 import { SyncSummary } from './SyncSummary';
 
-const CARD_WIDTH = 380;
+const CARD_WIDTH = 270;
+// Beyond this, words beside a cover would have too little room.
+const LARGE_TEXT = 1.4;
 const unfiltered: SessionFilter = { query: '', from: null, to: null };
 // FlashList would otherwise hold its place, and hide a new session above the top.
 const followTop = { disabled: true };
 
 export const SessionsScreen = () => {
   const [filter, setFilter] = useState(unfiltered);
-  const ids = useSessionIds(useDeferredValue(filter));
+  const applied = useDeferredValue(filter);
+  const ids = useSessionIds(applied);
+  const list = useRef<FlashListRef<string>>(null);
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [applied]);
   const pullToRefresh = usePullToRefresh();
   const { width, fontScale } = useWindowDimensions();
-  const columns = Math.max(
-    1,
-    Math.floor(Math.min(width, widths.list) / (CARD_WIDTH * fontScale)),
-  );
+  const columns =
+    width < widths.reading
+      ? 1
+      : Math.max(
+          1,
+          Math.floor(Math.min(width, widths.list) / (CARD_WIDTH * fontScale)),
+        );
   const hasSessions = ids.length > 0 || Object.values(filter).some(Boolean);
 
   return (
@@ -48,10 +58,16 @@ export const SessionsScreen = () => {
           )}
         </View>
         <FlashList
+          ref={list}
           data={ids}
           numColumns={columns}
           keyExtractor={(id) => id}
-          renderItem={({ item }) => <SessionCard sessionId={item} />}
+          renderItem={({ item }) => (
+            <SessionCard
+              sessionId={item}
+              stacked={columns > 1 || fontScale > LARGE_TEXT}
+            />
+          )}
           maintainVisibleContentPosition={followTop}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"

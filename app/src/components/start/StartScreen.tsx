@@ -1,8 +1,8 @@
 import { derivedTitle } from '@work-photos/shared/rules/title';
 import { addressField, titleField } from '@work-photos/shared/schemas/fields';
 import { router } from 'expo-router';
-import { useMemo, useState } from 'react';
-import { Platform, View } from 'react-native';
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { Platform, View, type TextInput } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAction } from '../../hooks/useAction';
@@ -51,6 +51,17 @@ export const StartScreen = () => {
       ? null
       : titleField.safeParse(title).error?.issues[0]?.message;
 
+  const addressInput = useRef<TextInput>(null);
+  const mustType =
+    !searching &&
+    !site?.address &&
+    !earlierAddress &&
+    typedAddress === null &&
+    typedTitle === null;
+  useEffect(() => {
+    if (mustType) addressInput.current?.focus();
+  }, [mustType]);
+
   const start = async () => {
     const locationSource = address === site?.address ? 'gps' : 'manual';
     router.replace(
@@ -86,6 +97,7 @@ export const StartScreen = () => {
         </View>
         <TextField
           wraps
+          ref={addressInput}
           label="Address"
           placeholder="Street and town"
           hint={

@@ -10,7 +10,7 @@ import { usePalette } from '../../theme/usePalette';
 export interface GrowingInputProps extends TextInputProps {
   ref?: Ref<TextInput>;
   kind?: TypeStyle;
-  /** One line of text that wraps on screen: Enter finishes it. */
+  /** One line of text that wraps on screen: Enter finishes it, and a pasted line break becomes a space. */
   wraps?: boolean;
 }
 
@@ -28,6 +28,7 @@ export const GrowingInput = ({
   kind = 'body',
   wraps,
   style,
+  onChangeText,
   ...props
 }: GrowingInputProps) => {
   const palette = usePalette();
@@ -48,6 +49,9 @@ export const GrowingInput = ({
         (wraps || props.multiline) && growing,
         style,
       ]}
+      onChangeText={(text) =>
+        onChangeText?.(wraps ? text.replace(/[\r\n]+/g, ' ') : text)
+      }
       {...(wraps && wrapping)}
       {...props}
     />

@@ -58,7 +58,13 @@ export const Sheet = ({ title, onClose, children }: SheetProps) => {
           backgroundComponent={null}
           handleComponent={null}
           containerStyle={{ marginHorizontal: margin }}
-          style={[styles.sheet, { backgroundColor: palette.ground }]}
+          style={[
+            styles.sheet,
+            {
+              backgroundColor: palette.ground,
+              boxShadow: `0 0 0 1px ${palette.divider}`,
+            },
+          ]}
         >
           <BottomSheetScrollView>
             <View
