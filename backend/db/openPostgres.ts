@@ -4,10 +4,24 @@ import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import type { Log } from '../boot/log';
 import { StartFailure } from '../config/StartFailure';
-import { drizzleOptions, type OpenDatabase } from './database';
+import { drizzleOptions, type Database, type OpenDatabase } from './database';
 import { rootCause } from './rootCause';
 
 const START_LOCK = 4780;
+
+/**
+ * Drizzle never gives a connection back when BEGIN fails on it, so a few
+ * database restarts would empty the pool for good. Here we lend it one ourselves.
+ */
+const transactionsOn = (pool: pg.Pool): Database['transaction'] => {
+  const handles = new WeakMap<pg.PoolClient, Database>();
+  return async (work, config) => {
+    const client = await pool.connect();
+    const handle = handles.get(client) ?? drizzle(client, drizzleOptions);
+    handles.set(client, handle);
+    return handle.transaction(work, config).finally(() => client.release());
+  };
+};
 
 export const openPostgres = async (
   connectionString: string,
@@ -15,6 +29,7 @@ export const openPostgres = async (
 ): Promise<OpenDatabase> => {
   const pool = new pg.Pool({
     connectionString,
+    max: 20,
     connectionTimeoutMillis: 10 * SECOND,
     // In other zones, old dates come back with offsets that Date cannot read.
     options: '-c TimeZone=UTC',
@@ -34,10 +49,11 @@ export const openPostgres = async (
     );
   }
 
-  const db = drizzle(pool, drizzleOptions);
+  const db: Database = drizzle(pool, drizzleOptions);
+  db.transaction = transactionsOn(pool);
   return {
     db,
-    migrate: (migrationsFolder) => migrate(db, { migrationsFolder }),
+    migrate: (migrationsFolder) => migrate(drizzle(pool), { migrationsFolder }),
     alone: async (work) => {
       const client = await pool.connect();
       try {

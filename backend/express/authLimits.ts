@@ -26,6 +26,9 @@ const slowGuesses = (limit: number, keyGenerator: typeof byCaller) => {
     limit,
     keyGenerator,
     skipSuccessfulRequests: true,
+    // Trouble on the server is no wrong guess.
+    requestWasSuccessful: (_request, { statusCode }) =>
+      statusCode !== 401 && statusCode !== 429,
     handler: (request, response, next) => {
       const key = keyGenerator(request);
       if (waiting.has(key)) return next(new Refusal('too_many_requests'));

@@ -1,7 +1,10 @@
+import { existsSync } from 'node:fs';
 import { mkdir, utimes } from 'node:fs/promises';
 import { join } from 'node:path';
 import pg from 'pg';
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { createLog } from '../../backend/boot/log';
+import { openPostgres } from '../../backend/db/openPostgres';
 import { newFolder, newStorage, serveOn } from '../ops/support/cleanedUp';
 import { expectOneLine } from '../ops/support/expectOneLine';
 import { expectSharedJob, makeSharedJob } from '../ops/support/sharedJob';
@@ -11,7 +14,6 @@ import { realisticJpeg } from '../support/jpegs';
 import { startPostgres } from '../support/postgresServer';
 import { createSession, mediaFiles, sessionBody } from '../support/records';
 import { runCommand } from '../support/serverProcess';
-import { existsSync } from 'node:fs';
 
 let postgres: Awaited<ReturnType<typeof startPostgres>>;
 beforeAll(async () => {
@@ -125,6 +127,20 @@ test('a database that crashes under load gives 503, and is used again when it is
   }
   // A connection that was never given back would keep the server from stopping.
   expect(await server.kill('SIGTERM')).toBe(0);
+});
+
+test('transactions that fail to begin do not use up the connections', async () => {
+  const { db, close } = await openPostgres(
+    postgres.url,
+    createLog(process.stderr),
+  );
+  const failToBegin = () =>
+    db.transaction(async () => {}, { isolationLevel: 'none' as never });
+  for (let count = 0; count < 50; count += 1) {
+    await expect(failToBegin()).rejects.toThrow('Failed query: begin');
+  }
+  expect(await db.transaction(async () => 'committed')).toBe('committed');
+  await close();
 });
 
 test('backup and restore move an install from embedded to PostgreSQL and back', async () => {

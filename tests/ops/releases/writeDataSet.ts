@@ -7,7 +7,7 @@ import { version } from '../../../package.json';
 import { at, createSession } from '../../support/records';
 import { runCommand, startServerProcess } from '../../support/serverProcess';
 import { createTestStorage } from '../../support/testStorage';
-import { makeSharedJob, shareSession } from '../support/sharedJob';
+import { makeSharedJob, lastingLink } from '../support/sharedJob';
 
 const { dataDir: folder, remove } = await createTestStorage('');
 const env = { DATA_DIR: join(folder, 'data') };
@@ -15,7 +15,7 @@ const server = await startServerProcess({ env });
 const owner = await server.signUp('owner@example.com');
 
 const job = await makeSharedJob(owner);
-const revoked = await shareSession(owner, job.session.id);
+const revoked = await lastingLink(owner, job.session.id);
 await owner.post(`/links/${revoked.id}/revoke`);
 const disputed = await createSession(owner, { notes: 'The text that lost' });
 await owner.patch(`/sessions/${disputed.id}`, {

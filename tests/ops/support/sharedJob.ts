@@ -1,18 +1,16 @@
 import { expect } from 'vitest';
 import { apiClient, type ApiClient } from '../../support/apiClient';
 import { tinyJpeg } from '../../support/jpegs';
+import { createLink } from '../../support/links';
 import { createSession, uploadPhoto } from '../../support/records';
 
 export const awkwardNotes =
   'Zoë said "50% \\ more" 🔧\r\n\tline\u2028two\'; --';
 
-export const shareSession = async (api: ApiClient, sessionId: string) => {
-  const { body } = await api.post('/links', {
-    scope: 'session',
-    sessionId,
-    expiresInDays: null,
-  });
-  return { id: body.id, url: body.url, path: new URL(body.url).pathname };
+/** A link that never expires, with its path. */
+export const lastingLink = async (api: ApiClient, sessionId: string) => {
+  const { id, url } = await createLink(api, sessionId, { expiresInDays: null });
+  return { id, path: new URL(url).pathname };
 };
 
 /** A session with notes, a photo and a link. */
@@ -20,7 +18,7 @@ export const makeSharedJob = async (api: ApiClient) => {
   const session = await createSession(api, { notes: awkwardNotes });
   const picture = await tinyJpeg(7);
   const photo = await uploadPhoto(api, session.id, { photo: picture });
-  return { session, photo, picture, link: await shareSession(api, session.id) };
+  return { session, photo, picture, link: await lastingLink(api, session.id) };
 };
 
 /** Checks the job on the server at `url`, as its owner and as a client. */
