@@ -32,9 +32,8 @@ const cutSlice = async ({ source, characters }: (typeof slices)[number]) => {
     targetFormat: 'woff2',
     noLayoutClosure: true,
   });
-  const src = `url(data:font/woff2;base64,${font.toString('base64')})`;
-  const css = `@font-face{font-family:Signika;font-weight:600;src:${src}}`;
-  return { characters, css };
+  const url = `data:font/woff2;base64,${font.toString('base64')}`;
+  return { characters, url };
 };
 
 /**

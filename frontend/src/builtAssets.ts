@@ -10,7 +10,7 @@ export const assetsFolder = join(
 
 interface FontSlice {
   characters: string;
-  css: string;
+  url: string;
 }
 
 const readBuild = () => {

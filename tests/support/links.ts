@@ -1,12 +1,6 @@
-import { createLog } from '../../backend/boot/log';
-import { openStorage } from '../../backend/boot/openStorage';
-import type { Services } from '../../backend/boot/services';
-import { readSettings } from '../../backend/config/settings';
-import { openDiskMedia } from '../../backend/media/diskMedia';
 import type { ApiClient } from './apiClient';
 import { createSession, seedPhotos, uploadPhoto, type Upload } from './records';
-import { startServerProcess } from './serverProcess';
-import { createTestStorage } from './testStorage';
+import { startSeededServer } from './seededServer';
 
 /** By default a 7-day link to the whole session. */
 export const createLink = async (
@@ -39,7 +33,7 @@ const attributes = (html: string, pattern: RegExp) =>
 /** The addresses that a share page hands out. */
 export const addressesIn = (html: string) => ({
   thumbnails: attributes(html, /<img src="([^"]+)"/g),
-  tiles: attributes(html, /<a href="([^"]+\/photos\/[^"]+)"/g),
+  tiles: attributes(html, /<a [^>]*?href="([^"]+\/photos\/[^"]+)"/g),
   archive: attributes(html, /href="([^"]+\/download)"/g)[0],
   next: attributes(html, /rel="next" href="([^"]+)"/g)[0],
   cover: attributes(html, /og:image" content="([^"]+)"/g)[0],
@@ -50,23 +44,16 @@ export const startServerWithLinks = async (
   counts: number[],
   pictures?: Buffer[],
 ) => {
-  const { env, dataDir, remove } = await createTestStorage();
-  const first = await startServerProcess({ env });
-  const account = await first.signUp();
-  const sessions = await Promise.all(counts.map(() => createSession(account)));
-  await first.stop();
-
-  const log = createLog(process.stderr);
-  const { db, close } = await openStorage(readSettings(env), log, {});
-  const services = { db, media: openDiskMedia(dataDir) } as Services;
-  for (const [index, session] of sessions.entries())
-    await seedPhotos(services, session, counts[index], pictures);
-  await close();
-
-  const server = await startServerProcess({ env });
-  const owner = await server.signIn(account.email);
+  let sessions;
+  const server = await startSeededServer(async (account) => {
+    sessions = await Promise.all(counts.map(() => createSession(account)));
+    return async (services) => {
+      for (const [index, session] of sessions.entries())
+        await seedPhotos(services, session, counts[index], pictures);
+    };
+  });
   const links = await Promise.all(
-    sessions.map(({ id }) => createLink(owner, id)),
+    sessions.map(({ id }) => createLink(server.owner, id)),
   );
-  return { ...server, owner, links, stop: () => server.stop().then(remove) };
+  return { ...server, links };
 };

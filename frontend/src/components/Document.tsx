@@ -1,20 +1,11 @@
 import { MantineProvider } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { builtAssets } from '../builtAssets';
+import { TitleFont } from './TitleFont';
 
 const favicon = `data:image/svg+xml,${encodeURIComponent(
   "<svg xmlns='http://www.w3.org/2000/svg' viewBox='0 0 16 16'><rect width='16' height='16' rx='3' fill='#0f5c63'/><circle cx='8' cy='8' r='3.5' fill='none' stroke='#fff' stroke-width='2'/></svg>",
 )}`;
-
-/** The first slice is always needed, for the buttons. */
-const fontsFor = (title: string) =>
-  builtAssets()
-    .titleFonts.filter(
-      ({ characters }, index) =>
-        index === 0 || [...title].some((letter) => characters.includes(letter)),
-    )
-    .map(({ css }) => css)
-    .join('');
 
 interface DocumentProps {
   title: string;
@@ -39,9 +30,10 @@ export const Document = ({
       <title>{title}</title>
       {head}
       <link rel="icon" href={favicon} />
+      <TitleFont title={title} />
       <style
         dangerouslySetInnerHTML={{
-          __html: builtAssets().styles[stylesheet] + fontsFor(title),
+          __html: builtAssets().styles[stylesheet],
         }}
       />
     </head>

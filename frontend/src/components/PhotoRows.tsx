@@ -11,6 +11,9 @@ export interface PhotoRowsProps {
   earlierCount: number;
 }
 
+export const BELOW_THE_FOLD = 'below-the-fold';
+
+const MOST_ON_A_SCREEN = 48;
 const MOST_SHOWN_LARGE = 4;
 const FEW = 12;
 const MOST_IN_A_ROW = 10;
@@ -34,6 +37,7 @@ export const PhotoRows = (props: PhotoRowsProps) => {
       {photos.map((photo, index) => (
         <PhotoTile
           key={photo.id}
+          id={index === MOST_ON_A_SCREEN ? BELOW_THE_FOLD : undefined}
           photo={photo}
           number={earlierCount + index + 1}
           href={paths.photo(photo.id)}

@@ -11,6 +11,7 @@ export interface TilePhoto {
 }
 
 interface PhotoTileProps {
+  id?: string;
   photo: TilePhoto;
   number: number;
   href: string;
@@ -34,6 +35,7 @@ export const PhotoTile = (props: PhotoTileProps) => {
   const thumbnail = sharedPhotoPath(pass, photo.id, 'thumbnail');
   return (
     <a
+      id={props.id}
       href={href}
       style={shapeOf(photo)}
       data-time={`${siteDate(photo.takenAt, timeZone)} · ${siteTime(photo.takenAt, timeZone)}`}

@@ -6,7 +6,11 @@ import { builtAssets } from '../builtAssets';
 import { ChatPreview } from '../components/ChatPreview';
 import { Document } from '../components/Document';
 import { Icon } from '../components/Icon';
-import { PhotoRows, type PhotoRowsProps } from '../components/PhotoRows';
+import {
+  BELOW_THE_FOLD,
+  PhotoRows,
+  type PhotoRowsProps,
+} from '../components/PhotoRows';
 
 export interface SharePageProps extends PhotoRowsProps {
   title: string;
@@ -23,6 +27,8 @@ export const SharePage = (props: SharePageProps) => {
   const head = (
     <>
       <ChatPreview title={title} summary={summary} imageUrl={props.coverUrl} />
+      {/* A row painted before all its tiles have arrived would then rearrange itself. */}
+      <link rel="expect" href={`#${BELOW_THE_FOLD}`} blocking="render" />
       <script type="module" src={builtAssets().scriptPath} />
     </>
   );

@@ -1,4 +1,5 @@
 @import '@mantine/core/styles/Input.css';
+@import './roboto.css';
 @import './theme.css';
 
 .notice {

@@ -4,15 +4,6 @@
 @import '@mantine/core/styles/Text.css';
 @import '@mantine/core/styles/Title.css';
 
-/* Roboto arrives after the first paint, so no box's size or place may depend on it. */
-@font-face {
-  font-family: Roboto;
-  font-display: swap;
-  src:
-    local('Roboto'),
-    url('@fontsource/roboto/files/roboto-latin-400-normal.woff2');
-}
-
 /*
  * Mantine picks its scheme with an inline script, which these pages forbid.
  * The variables that its components read are set here and follow the system.

@@ -49,6 +49,26 @@ for (const [width, count] of [
   });
 }
 
+test('the title is in Signika from the first paint of a first visit', async ({
+  page,
+  server,
+}) => {
+  const { link } = await shareMixedPhotos(server, 1, 'Église & Łódź');
+  await page.goto(link.url);
+  const devtools = await page.context().newCDPSession(page);
+  const { root } = await devtools.send('DOM.getDocument');
+  await devtools.send('CSS.enable');
+  const { fonts } = await devtools.send(
+    'CSS.getPlatformFontsForNode',
+    await devtools.send('DOM.querySelector', {
+      nodeId: root.nodeId,
+      selector: 'h1',
+    }),
+  );
+  expect(fonts).not.toEqual([]);
+  for (const { familyName } of fonts) expect(familyName).toContain('Signika');
+});
+
 test('works without JavaScript', async ({ otherBrowser, server }) => {
   const { link } = await shareMixedPhotos(server, 3);
   const page = await otherBrowser({ javaScriptEnabled: false });

@@ -1,4 +1,6 @@
 import { createRoot } from 'react-dom/client';
+// The page's text font comes along, so that it too waits for the first photos.
+import '../../styles/roboto.css';
 import { PhotoLightbox, type PhotoLightboxProps } from './PhotoLightbox';
 
 // The lightbox portals itself into the body, so its root needs no place there.
