@@ -6,7 +6,7 @@ const asCreated = ({ origin, notes, updatedAt }: ChangeOf<'create'>) => ({
   ...origin,
   titleTyped: origin.title !== derivedTitle(origin),
   activatedAt: origin.startedAt,
-  endedAt: null,
+  endedAt: null as string | null,
   notes,
   titleUpdatedAt: updatedAt,
   addressUpdatedAt: updatedAt,
@@ -30,34 +30,7 @@ export const baseSession = (
 export const sessionFields = (records: Records, id: string) => {
   const base = baseSession(records, id);
   if (!base) return null;
-  const {
-    title,
-    titleTyped,
-    address,
-    lat,
-    lng,
-    accuracy,
-    locationSource,
-    timeZone,
-  } = base;
-  const { startedAt, activatedAt, notes, notesUpdatedAt } = base;
-  const endedAt: string | null = base.endedAt;
-  const fields = {
-    id,
-    title,
-    titleTyped,
-    address,
-    lat,
-    lng,
-    accuracy,
-    locationSource,
-    timeZone,
-    startedAt,
-    activatedAt,
-    endedAt,
-    notes,
-    notesUpdatedAt,
-  };
+  const fields = { ...base, id };
   for (const { change } of records.outbox.inSession(id)) {
     if (change.kind === 'title') {
       fields.title = change.value;
