@@ -9,7 +9,7 @@ import { Button } from '../ui/Button';
 import { GlyphButton } from '../ui/GlyphButton';
 import { HeaderBar } from '../ui/HeaderBar';
 import { Screen } from '../ui/Screen';
-import { GridHeading } from './GridHeading';
+import { GridHeader } from './GridHeader';
 import { PhotoGrid } from './PhotoGrid';
 import { SessionButtons } from './SessionButtons';
 import { SessionFacts } from './SessionFacts';
@@ -44,7 +44,18 @@ export const SessionDetail = ({
       }),
     [],
   );
-  const facts = <SessionFacts session={session} />;
+  const sessionId = session.id;
+  const selecting = selection !== null;
+  const header = useMemo(
+    () => (
+      <GridHeader
+        sessionId={sessionId}
+        withFacts={!twoPanes}
+        onSelect={selecting ? undefined : () => setSelection(new Set())}
+      />
+    ),
+    [sessionId, twoPanes, selecting],
+  );
 
   return (
     <Screen>
@@ -74,7 +85,7 @@ export const SessionDetail = ({
         {twoPanes && (
           <View style={{ width: SIDE_PANE }}>
             <KeyboardAwareScrollView keyboardShouldPersistTaps="handled">
-              {facts}
+              <SessionFacts session={session} />
             </KeyboardAwareScrollView>
           </View>
         )}
@@ -84,17 +95,7 @@ export const SessionDetail = ({
             width={twoPanes ? width - SIDE_PANE : width}
             selection={selection}
             onToggle={toggle}
-            header={
-              <>
-                {!twoPanes && facts}
-                <GridHeading
-                  session={session}
-                  onSelect={
-                    selection ? undefined : () => setSelection(new Set())
-                  }
-                />
-              </>
-            }
+            header={header}
           />
         </View>
       </View>

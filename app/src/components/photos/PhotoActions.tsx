@@ -22,8 +22,8 @@ export const PhotoActions = ({
 }: PhotoActionsProps) => {
   const { photos } = useWorkspace();
   const { save, saving } = useSaveToDevice(session.timeZone);
-  const [sharing, setSharing] = useState(false);
-  // Fixed when the question is asked, so that a sync cannot change what the answer deletes.
+  // Both are fixed when their sheet opens, so that a sync cannot change what is shared or deleted.
+  const [sharing, setSharing] = useState<Set<string> | null>(null);
   const [doomed, setDoomed] = useState<PhotoView[] | null>(null);
   const none = chosen.length === 0;
 
@@ -39,7 +39,7 @@ export const PhotoActions = ({
           icon="share"
           label="Share"
           disabled={none}
-          onPress={() => setSharing(true)}
+          onPress={() => setSharing(new Set(chosen.map(({ id }) => id)))}
         />
         <BarButton
           icon="download"
@@ -58,8 +58,8 @@ export const PhotoActions = ({
       {sharing && (
         <ShareSheet
           session={session}
-          chosen={chosen}
-          onClose={() => setSharing(false)}
+          chosen={chosen.filter(({ id }) => sharing.has(id))}
+          onClose={() => setSharing(null)}
         />
       )}
       {doomed && (

@@ -90,5 +90,9 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     backgroundColor: darkroom.scrim,
   },
-  tick: { borderWidth: 2, borderColor: palettes.light.ground },
+  tick: {
+    borderWidth: 2,
+    borderColor: palettes.light.ground,
+    backgroundColor: 'rgba(0, 0, 0, 0.18)',
+  },
 });

@@ -58,7 +58,11 @@ export const ShareChoices = ({
       {nothing || (
         <Notice
           icon="upload-cloud"
-          text={`${late} not uploaded yet will be left out if you share now`}
+          text={
+            waiting
+              ? 'The link is made when the last photo is up. Keep this open'
+              : `Sharing now leaves out ${late} still to upload`
+          }
           detail={cause}
         />
       )}

@@ -2,6 +2,7 @@ import type { Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import {
   growthLimits,
+  MAX_GROWTH,
   typeStyles,
   type TypeStyle,
 } from '../../theme/typeStyles';
@@ -34,7 +35,7 @@ export const GrowingInput = ({
   const palette = usePalette();
   return (
     <TextInput
-      maxFontSizeMultiplier={growthLimits[kind] ?? 2}
+      maxFontSizeMultiplier={growthLimits[kind] ?? MAX_GROWTH}
       placeholderTextColor={palette.quiet}
       cursorColor={palette.accent}
       style={[

@@ -1,6 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { space } from '../../theme/metrics';
 import type { Tone } from '../../theme/palettes';
+import { MAX_GROWTH, typeStyles } from '../../theme/typeStyles';
 import { Glyph, type GlyphName } from './Glyph';
 import { ThemedText } from './ThemedText';
 
@@ -10,18 +11,22 @@ export interface Status {
   tone?: Tone;
 }
 
-export const StatusLine = ({ icon, text, tone = 'quiet' }: Status) => (
-  <View style={styles.line}>
-    <View style={styles.icon}>
-      <Glyph name={icon} tone={tone} size={14} />
+export const StatusLine = ({ icon, text, tone = 'quiet' }: Status) => {
+  // The icon grows with the text, and stays level with its first line.
+  const growth = Math.min(useWindowDimensions().fontScale, MAX_GROWTH);
+  const { fontSize, lineHeight } = typeStyles.small;
+  return (
+    <View style={styles.line}>
+      <View style={{ height: lineHeight * growth, justifyContent: 'center' }}>
+        <Glyph name={icon} tone={tone} size={fontSize * growth} />
+      </View>
+      <ThemedText kind="small" tone={tone}>
+        {text}
+      </ThemedText>
     </View>
-    <ThemedText kind="small" tone={tone}>
-      {text}
-    </ThemedText>
-  </View>
-);
+  );
+};
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', gap: space.xs + 2, flexShrink: 1 },
-  icon: { paddingTop: 3 },
 });

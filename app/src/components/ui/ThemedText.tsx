@@ -2,6 +2,7 @@ import { Text, type TextProps } from 'react-native';
 import type { Tone } from '../../theme/palettes';
 import {
   growthLimits,
+  MAX_GROWTH,
   typeStyles,
   type TypeStyle,
 } from '../../theme/typeStyles';
@@ -19,7 +20,7 @@ export const ThemedText = ({
   ...props
 }: ThemedTextProps) => (
   <Text
-    maxFontSizeMultiplier={growthLimits[kind] ?? 2}
+    maxFontSizeMultiplier={growthLimits[kind] ?? MAX_GROWTH}
     style={[
       typeStyles[kind],
       { color: usePalette()[tone], flexShrink: 1 },

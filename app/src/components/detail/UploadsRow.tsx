@@ -7,16 +7,16 @@ import { Button } from '../ui/Button';
 import { Row } from '../ui/Row';
 import { StatusLine } from '../ui/StatusLine';
 
-interface GridHeadingProps {
+interface UploadsRowProps {
   session: SessionView;
   /** Undefined while photos are being selected. */
   onSelect?: () => void;
 }
 
-export const GridHeading = ({
+export const UploadsRow = ({
   session: { uploads, photoCount },
   onSelect,
-}: GridHeadingProps) => {
+}: UploadsRowProps) => {
   const { photos } = useWorkspace();
   const online = useOnline();
   if (photoCount === 0) return null;
