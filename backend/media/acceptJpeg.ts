@@ -1,6 +1,5 @@
 import { Refusal } from '@work-photos/shared/errors';
 import { limits } from '@work-photos/shared/limits';
-import sharp from 'sharp';
 import { carriesLocation, withoutMetadata } from './jpegMetadata';
 import { jpegSegments } from './jpegSegments';
 import { inWholeFrameSlot, openJpeg } from './pixelWork';
@@ -8,14 +7,14 @@ import { inWholeFrameSlot, openJpeg } from './pixelWork';
 const TURNED_QUALITY = 92;
 
 // The header alone says nothing of the rest, and a tiny decode reads it all cheaply.
-const decodeSmall = (jpeg: Buffer, failOn?: 'warning') =>
-  openJpeg(jpeg, failOn).resize(64, 64, { fit: 'inside' }).raw().toBuffer();
+const decodeSmall = (jpeg: Buffer, failOn: 'warning' | 'truncated') =>
+  openJpeg(jpeg, { failOn }).resize(64, 64, { fit: 'inside' }).raw().toBuffer();
 
 /** Missing pixels are only a warning to the decoder, as are the harmless quirks of some cameras. */
 const decodeWhole = (jpeg: Buffer) =>
   decodeSmall(jpeg, 'warning').catch((error: unknown) => {
     if (/premature end/i.test(String(error))) throw error;
-    return decodeSmall(jpeg);
+    return decodeSmall(jpeg, 'truncated');
   });
 
 /**
@@ -28,7 +27,10 @@ export const acceptJpeg = async (jpeg: Buffer, name: 'photo' | 'thumbnail') => {
     throw new Refusal('damaged_photo', `The ${name} ${fault}`);
   };
   const layout = jpegSegments(jpeg) ?? refuse();
-  const header = await sharp(jpeg, { failOn: 'none', limitInputPixels: false })
+  const header = await openJpeg(jpeg, {
+    failOn: 'none',
+    limitInputPixels: false,
+  })
     .metadata()
     .catch(refuse);
   if (header.width * header.height > limits.photoPixels)

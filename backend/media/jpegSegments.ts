@@ -19,8 +19,8 @@ const MAX_SEGMENTS = 10_000;
 const isRestart = (marker: number) => marker >= 0xd0 && marker <= 0xd7;
 
 const nextMarkerAt = (jpeg: Buffer, from: number) => {
-  for (let at = from; at + 1 < jpeg.length; at += 1) {
-    if (jpeg[at] !== 0xff) continue;
+  let at = jpeg.indexOf(0xff, from);
+  for (; at >= 0 && at + 1 < jpeg.length; at = jpeg.indexOf(0xff, at + 1)) {
     const marker = jpeg.readUInt8(at + 1);
     if (marker > 1 && marker !== 0xff && !isRestart(marker)) return at;
   }

@@ -1,4 +1,3 @@
-import { availableParallelism } from 'node:os';
 import { limits } from '@work-photos/shared/limits';
 import pLimit from 'p-limit';
 import sharp, { type SharpOptions } from 'sharp';
@@ -6,15 +5,15 @@ import sharp, { type SharpOptions } from 'sharp';
 // No picture is opened twice, so a cache would only hold memory.
 sharp.cache(false);
 
-export const PIXEL_JOBS = Math.min(4, availableParallelism());
+/** An upload is read into memory only inside one of these slots, however many wait. */
+export const inCheckSlot = pLimit(4);
 
-/** A picture is read into memory only inside one of these few slots, however many uploads wait. */
-export const inPixelSlot = pLimit(PIXEL_JOBS);
-
-/** Turning a picture, or decoding a progressive one, holds all of its pixels at once. */
+/** A preview, a turn or a progressive picture takes some 75 MB at 12 megapixels, so these set the server's peak. */
 export const inWholeFrameSlot = pLimit(2);
 
-export const openJpeg = (
-  jpeg: Buffer,
-  failOn: SharpOptions['failOn'] = 'truncated',
-) => sharp(jpeg, { failOn, limitInputPixels: limits.photoPixels });
+export const openJpeg = (jpeg: Buffer, options?: SharpOptions) =>
+  sharp(jpeg, {
+    failOn: 'truncated',
+    limitInputPixels: limits.photoPixels,
+    ...options,
+  });
