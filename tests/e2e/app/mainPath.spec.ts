@@ -40,6 +40,7 @@ test('a new user shares three photos, and they outlive kill -9', async ({
     await client.goto(url);
     await expect(client.getByRole('heading')).toContainText('Boulder');
     await expectLoadedImages(client, 3);
+    await client.close();
 
     guard.allow(/ERR_CONNECTION_(REFUSED|RESET)|ERR_EMPTY_RESPONSE/);
     await server.kill();
