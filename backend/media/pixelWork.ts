@@ -6,7 +6,7 @@ import sharp, { type SharpOptions } from 'sharp';
 sharp.cache(false);
 
 /** An upload is read into memory only inside one of these slots, however many wait. */
-export const inCheckSlot = pLimit(4);
+export const inCheckSlot = pLimit(3);
 
 /** A preview, a turn or a progressive picture takes some 75 MB at 12 megapixels, so these set the server's peak. */
 export const inWholeFrameSlot = pLimit(2);
