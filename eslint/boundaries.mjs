@@ -15,12 +15,10 @@ const appLayers = [
   ['api', 'device'],
 ].map((folders) => folders.map((folder) => `app/src/${folder}`));
 
-const layerZones = appLayers
-  .slice(1)
-  .map((target, index) => ({
-    target,
-    from: appLayers.slice(0, index + 1).flat(),
-  }));
+const layerZones = appLayers.slice(1).map((target, index) => ({
+  target,
+  from: appLayers.slice(0, index + 1).flat(),
+}));
 
 export const boundaryRules = {
   'import/no-cycle': ['error', { ignoreExternal: true }],
