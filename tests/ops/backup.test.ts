@@ -62,7 +62,7 @@ test('a restore keeps records, photos, links and sign-ins, and devices pull afre
 
   const device = apiClient(server.url, refreshed.body.accessToken);
   const { body } = await device.get(`/changes?cursor=${feed.cursor}`);
-  expect(body.epoch).not.toBe(feed.epoch);
+  expect(body.restarted).toBe(true);
   const records = ({ sessions }) =>
     Object.fromEntries(
       sessions.map(({ coverUrl, ...rest }) => [rest.id, rest]),
