@@ -42,7 +42,8 @@ export const attachLightbox = (
   });
 
   const firstPhotos = [...rows.querySelectorAll('img')].slice(0, FIRST_PHOTOS);
-  void Promise.allSettled(firstPhotos.map((image) => image.decode())).then(
-    loadLightbox,
-  );
+  Promise.allSettled(firstPhotos.map((image) => image.decode()))
+    .then(loadLightbox)
+    // Without the lightbox, a tap opens the photo itself.
+    .catch(() => {});
 };

@@ -24,6 +24,7 @@ export const PhotoRows = (props: PhotoRowsProps) => {
   const paths = linkPaths(token);
   const large = photoCount <= MOST_SHOWN_LARGE;
   const last = photos.at(-1);
+  const fold = Math.min(MOST_ON_A_SCREEN, photos.length - 1);
   return (
     <div
       className="rows"
@@ -37,7 +38,7 @@ export const PhotoRows = (props: PhotoRowsProps) => {
       {photos.map((photo, index) => (
         <PhotoTile
           key={photo.id}
-          id={index === MOST_ON_A_SCREEN ? BELOW_THE_FOLD : undefined}
+          id={index === fold ? BELOW_THE_FOLD : undefined}
           photo={photo}
           number={earlierCount + index + 1}
           href={paths.photo(photo.id)}

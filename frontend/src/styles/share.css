@@ -33,9 +33,8 @@ h1 {
 
 .download {
   display: flex;
-  flex-wrap: wrap;
   align-items: center;
-  gap: 8px 16px;
+  gap: 16px;
 }
 
 /*
