@@ -28,7 +28,7 @@ test('it describes every route of the server but the pages for people', () => {
   const described = routes.map(({ name }) => shapeOf(name));
   const served = mounted(createApp(world.server.services).router).map(shapeOf);
   expect(served).toContain('POST /sessions/*/photos');
-  const pages = /^\w+ \/($|app|reset|\^)/;
+  const pages = /^\w+ \/($|app|reset|favicon|\^)/;
   expect(
     served.filter((name) => !pages.test(name) && !described.includes(name)),
   ).toEqual([]);
