@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { readFile } from 'node:fs/promises';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { fileURLToPath } from 'node:url';
@@ -21,7 +22,9 @@ const bundleAdapters = async () => {
   const [{ output }] = (await build({
     configFile: false,
     logLevel: 'error',
-    resolve: { extensions: ['.web.ts', '.ts', '.js'] },
+    resolve: { extensions: ['.web.ts', '.web.tsx', '.ts', '.tsx', '.js'] },
+    define: { 'process.env.NODE_ENV': '"development"' },
+    oxc: { jsx: { runtime: 'automatic' } },
     build: {
       write: false,
       lib: { entry: fileURLToPath(entry), name: 'adapters', formats: ['iife'] },
@@ -94,6 +97,26 @@ deviceContract(
           return new Uint8Array(await shown.arrayBuffer());
         }, file),
       ),
+    captureBurst: (count) =>
+      page.evaluate((count) => {
+        const root = adapters.createRoot(document.body);
+        return adapters
+          .captureBurst((camera) => root.render(camera), count)
+          .finally(() => root.unmount());
+      }, count),
+    async savedToGallery(file, name) {
+      const [download] = await Promise.all([
+        page.waitForEvent('download'),
+        page.evaluate(
+          ({ file, name }) => adapters.saveToGallery({ file }, name),
+          { file, name },
+        ),
+      ]);
+      return {
+        name: download.suggestedFilename(),
+        bytes: await readFile(await download.path()),
+      };
+    },
     async uploadedPart(file) {
       const { bytes, type } = await page.evaluate(async (file) => {
         const blob = (await adapters.files.uploadPart(file)) as Blob;

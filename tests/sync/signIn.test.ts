@@ -113,3 +113,14 @@ test('a damaged cache is pulled again', async () => {
   await rig.relaunch(phone);
   expect(phone.app.sessions.ids().get()).toEqual([sessionId]);
 });
+
+test("a photo's signed URL is renewed before its hour is up", async () => {
+  const { phone, sessionId } = await rig.phoneInSession();
+  await rig.shoot(phone, sessionId, 'a');
+  const [{ id }] = phone.app.photos.list(sessionId).get().photos;
+  const currentUrl = () => phone.app.photos.remoteUrl.get()(id, 'thumbnail');
+  const first = currentUrl();
+  await world.pass(HOUR + SECOND);
+  expect((await fetch(first)).ok).toBe(false);
+  expect((await fetch(currentUrl())).ok).toBe(true);
+});

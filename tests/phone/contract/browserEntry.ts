@@ -1,4 +1,5 @@
-// Bundled into the page that browser.test.ts opens.
+// Bundled into the page that browserAdapters.test.ts opens.
+export { createRoot } from 'react-dom/client';
 export { photoFiles as files } from '../../../app/src/device/files/photoFiles';
 export { saveToGallery } from '../../../app/src/device/gallery';
 export { newId } from '../../../app/src/device/newId';
@@ -6,3 +7,4 @@ export { claimInstance } from '../../../app/src/device/soleInstance';
 export { cacheStore as cache } from '../../../app/src/device/stores/cacheStore';
 export { keychain } from '../../../app/src/device/stores/keychain';
 export { workStore as work } from '../../../app/src/device/stores/workStore';
+export { captureBurst } from './captureBurst';

@@ -12,6 +12,13 @@ export interface Rig {
   shoot(jpeg: Buffer): Promise<string>;
   shownBytes(file: PhotoFile): Promise<Buffer>;
   uploadedPart(file: PhotoFile): Promise<{ bytes: Buffer; type: string }>;
+  /** Opens the camera and taps the shutter this many times at once. Gives the shots' URIs. */
+  captureBurst(count: number): Promise<string[]>;
+  /** Saves to the gallery, and gives what arrived there. */
+  savedToGallery(
+    file: PhotoFile,
+    name: string,
+  ): Promise<{ name: string; bytes: Buffer }>;
 }
 
 const picture = (width: number, height: number, orientation = 1) =>
@@ -31,10 +38,17 @@ const newFile = (changes: Partial<PhotoFile> = {}): PhotoFile => ({
 
 type Runner = Pick<typeof import('vitest'), 'describe' | 'test' | 'expect'>;
 
-/** What app/src/device/ports.ts promises. Jest runs it on both phones, and Vitest in Chromium. */
+/** What the adapters in app/src/device promise. Jest runs it on both phones, and Vitest in Chromium. */
 export const deviceContract = (
   { describe, test, expect }: Runner,
-  { device, shoot, shownBytes, uploadedPart }: Rig,
+  {
+    device,
+    shoot,
+    shownBytes,
+    uploadedPart,
+    captureBurst,
+    savedToGallery,
+  }: Rig,
 ) => {
   const { files } = device;
   const stored = async (file = newFile(), jpeg?: Buffer) => {
@@ -165,5 +179,26 @@ export const deviceContract = (
     test('free space is known', async () => {
       expect(await files.freeBytes()).toBeGreaterThan(0);
     });
+  });
+
+  test('each tap of a burst gives its own JPEG, which the files can take in', async () => {
+    const uris = await captureBurst(3);
+    expect(new Set(uris).size).toBe(3);
+    for (const uri of uris) {
+      const file = newFile();
+      await files.takeIn(uri, file);
+      expect((await sharp(await shownBytes(file)).metadata()).format).toBe(
+        'jpeg',
+      );
+    }
+  });
+
+  test('the gallery gets a whole copy under its name, and the file stays', async () => {
+    const jpeg = await picture(80, 60);
+    const file = await stored(newFile(), jpeg);
+    const saved = await savedToGallery(file, 'Café 1.jpg');
+    expect(saved.name).toBe('Café 1.jpg');
+    expect(saved.bytes.equals(jpeg)).toBe(true);
+    expect((await shownBytes(file)).equals(jpeg)).toBe(true);
   });
 };

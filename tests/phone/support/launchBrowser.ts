@@ -10,5 +10,7 @@ export const launchBrowser = () =>
     args: [
       `--host-resolver-rules=MAP ${LAN_HOST} 127.0.0.1`,
       '--no-proxy-server',
+      '--use-fake-device-for-media-stream',
+      '--use-fake-ui-for-media-stream',
     ],
   });
