@@ -9,7 +9,7 @@ sharp.cache(false);
 export const inCheckSlot = pLimit(3);
 
 /** A preview, a turn or a progressive picture takes some 75 MB at 12 megapixels, so these set the server's peak. */
-export const inWholeFrameSlot = pLimit(2);
+export const inWholeFrameSlot = pLimit(3);
 
 export const openJpeg = (jpeg: Buffer, options?: SharpOptions) =>
   sharp(jpeg, {
