@@ -124,3 +124,14 @@ test('a session that was never sent can be deleted offline', async () => {
   expect(await rig.sessionsOnServer(phone)).toEqual([]);
   expect(phone.storage.files.size).toBe(0);
 });
+
+test('moved notes that the server refuses hold up no photo', async () => {
+  const { phone, sessionId } = await strandWork();
+  phone.app.sessions.setNotes(sessionId, 'Bad \0 paste', null);
+  await phone.app.recovery.moveToNewSession(sessionId);
+  await world.settle();
+  expect(await rig.shotsOnServer(phone)).toEqual(['a', 'b']);
+  expect(phone.app.recovery.refused.get()).toMatchObject([
+    { text: 'Bad \0 paste' },
+  ]);
+});

@@ -1,7 +1,7 @@
 import { toIso } from '@work-photos/shared/durations';
 import { stampAfter } from '@work-photos/shared/rules/lastWriteWins';
 import { lastPhotoTime } from '../reading/createTimeline';
-import { baseSession } from '../reading/sessionFields';
+import { sessionFields } from '../reading/sessionFields';
 import type { Records } from '../records/openRecords';
 import type { PendingPhoto } from '../records/PendingPhotos';
 import { strandUnsentWork, unsentNotes } from './deletedSession';
@@ -64,15 +64,17 @@ export const moveStrandedWork = async (records: Records, sessionId: string) => {
       : device.newId();
   await deleted.strand(sessionId, newId);
 
-  const notes = unsentNotes(records, sessionId);
-  const begun = baseSession(records, newId);
-  if (!begun) {
+  if (!sessionFields(records, newId)) {
     await queuePastSession(records, newId, {
       origin: stranded.origin ?? unknownOrigin(records, sessionId),
-      notes: notes ?? '',
+      notes: '',
       endedAt: lastPhotoTime(records, sessionId) ?? toIso(clock.now()),
     });
-  } else if (notes && notes !== begun.notes) {
+  }
+  // An edit of their own, so that notes which the server refuses cannot hold up the photos.
+  const notes = unsentNotes(records, sessionId);
+  const begun = sessionFields(records, newId);
+  if (notes && begun && notes !== begun.notes) {
     await outbox.add(newId, {
       kind: 'notes',
       value: notes,
