@@ -38,6 +38,15 @@ export class Outbox extends BySession<number, Edit> {
     return this.changes(sessionId, kind).pop();
   }
 
+  /** Sessions whose creation the server has not confirmed. Their photos and other edits wait for it. */
+  uncreatedSessionIds() {
+    return new Set(
+      this.all()
+        .filter(({ change }) => change.kind === 'create')
+        .map((edit) => edit.sessionId),
+    );
+  }
+
   /** The newest edit of the same field as `change`. */
   lastLike(sessionId: string, change: Change) {
     const name = foldName(change);

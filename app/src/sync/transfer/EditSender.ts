@@ -49,13 +49,8 @@ export class EditSender {
 
   next() {
     const { outbox, deleted, pending } = this.records;
-    const edits = outbox.all();
-    const uncreated = new Set(
-      edits
-        .filter(({ change }) => change.kind === 'create')
-        .map((edit) => edit.sessionId),
-    );
-    return edits.find(({ sessionId, change, refusal }) => {
+    const uncreated = outbox.uncreatedSessionIds();
+    return outbox.all().find(({ sessionId, change, refusal }) => {
       if (
         refusal !== null ||
         deleted.has(sessionId) ||

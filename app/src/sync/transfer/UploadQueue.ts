@@ -91,12 +91,7 @@ export class UploadQueue {
   /** The oldest photo with the fewest attempts, so that one that keeps failing goes behind the rest. */
   private nextToUpload() {
     const { pending, outbox, deleted, activity } = this.records;
-    const uncreated = new Set(
-      outbox
-        .all()
-        .filter(({ change }) => change.kind === 'create')
-        .map((edit) => edit.sessionId),
-    );
+    const uncreated = outbox.uncreatedSessionIds();
     return pending
       .all()
       .filter(
