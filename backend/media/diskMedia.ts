@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { createReadStream } from 'node:fs';
+import { createReadStream, createWriteStream } from 'node:fs';
 import {
   mkdir,
   readdir,
@@ -8,9 +8,9 @@ import {
   rm,
   stat,
   statfs,
-  writeFile,
 } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
+import { pipeline } from 'node:stream/promises';
 import { Refusal } from '@work-photos/shared/errors';
 import type { PhotoSize } from '@work-photos/shared/protocol';
 import pLimit from 'p-limit';
@@ -23,8 +23,12 @@ const FREE_SPACE_FLOOR = 256 * 1024 * 1024;
 
 const fileIn = (folder: string, size: PhotoSize) => join(folder, `${size}.jpg`);
 
+// The large buffer joins an upload's many small chunks into a few writes.
 const writeDurably = (path: string, content: FileContent) =>
-  writeFile(path, content, { flush: true });
+  pipeline(
+    Buffer.isBuffer(content) ? [content] : content,
+    createWriteStream(path, { flush: true, highWaterMark: 1024 * 1024 }),
+  );
 
 // A file can land in a folder while it is being emptied.
 const removeTree = (path: string) =>
@@ -79,6 +83,7 @@ export const openDiskMedia = (
   return {
     stage,
     read: (key, size) => readFile(pathOf(key, size)).catch(unlessMissing),
+    sourceOf: (key, size) => pathOf(key, size),
     lengthOf: (key, size) =>
       stat(pathOf(key, size))
         .then((file) => file.size)

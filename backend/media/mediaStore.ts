@@ -1,5 +1,6 @@
 import type { Readable } from 'node:stream';
 import type { PhotoSize } from '@work-photos/shared/protocol';
+import type { JpegSource } from './pixelWork';
 
 /** Both ends are included, as in a Range header. */
 export interface ByteRange {
@@ -28,6 +29,8 @@ export interface MediaStore {
   read(storageKey: string, size: PhotoSize): Promise<Buffer | null>;
   /** Null when there is no such file. */
   lengthOf(storageKey: string, size: PhotoSize): Promise<number | null>;
+  /** What sharp opens: on disk the path, which spares a copy in memory. Opening it fails when there is no such file. */
+  sourceOf(storageKey: string, size: PhotoSize): JpegSource;
   /** Fails as a stream when there is no such file. */
   stream(storageKey: string, size: PhotoSize, range?: ByteRange): Readable;
   /** Keeps nothing if the photo was removed meanwhile. */

@@ -56,6 +56,7 @@ export const createMemoryMedia = (): MemoryMedia => {
       };
     },
     read: async (key, size) => find(key, size) ?? null,
+    sourceOf: (key, size) => required(find(key, size)),
     lengthOf: async (key, size) => find(key, size)?.length ?? null,
     stream: (key, size, range) =>
       Readable.from(chunks(key, size, range), { objectMode: false }),

@@ -11,7 +11,10 @@ export const inCheckSlot = pLimit(3);
 /** A preview, a turn or a progressive picture takes some 75 MB at 12 megapixels, so these set the server's peak. */
 export const inWholeFrameSlot = pLimit(3);
 
-export const openJpeg = (jpeg: Buffer, options?: SharpOptions) =>
+/** A file's path or its content. */
+export type JpegSource = string | Buffer;
+
+export const openJpeg = (jpeg: JpegSource, options?: SharpOptions) =>
   sharp(jpeg, {
     failOn: 'truncated',
     limitInputPixels: limits.photoPixels,

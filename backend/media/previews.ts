@@ -1,28 +1,21 @@
-import { longEdge } from '@work-photos/shared/limits';
 import pLimit from 'p-limit';
 import type { MediaStore } from './mediaStore';
-import { inWholeFrameSlot, openJpeg } from './pixelWork';
+import { inWholeFrameSlot } from './pixelWork';
+import { shrinkToPreview } from './shrinkToPreview';
 
 const beingMade = new Map<string, Promise<Buffer | null>>();
 
 // The backlog waits here, so that an upload or a viewer is never behind all of it.
 const inBacklog = pLimit(inWholeFrameSlot.concurrency + 1);
 
-// Optimised coding would save a few percent of the bytes, for a quarter more time and more memory.
-const shrinkToPreview = (original: Buffer) =>
-  openJpeg(original)
-    .resize(longEdge.preview, longEdge.preview, {
-      fit: 'inside',
-      withoutEnlargement: true,
-      kernel: 'cubic',
-    })
-    .jpeg({ quality: 80, optimiseCoding: false })
-    .toBuffer();
-
 const makePreview = async (media: MediaStore, storageKey: string) => {
   const preview = await inWholeFrameSlot(async () => {
-    const original = await media.read(storageKey, 'original');
-    return original && shrinkToPreview(original);
+    try {
+      return await shrinkToPreview(media.sourceOf(storageKey, 'original'));
+    } catch (error) {
+      if ((await media.lengthOf(storageKey, 'original')) === null) return null;
+      throw error;
+    }
   });
   // A disk that is full must not stop a photo from being seen.
   if (preview) await media.addPreview(storageKey, preview).catch(() => {});

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { mkdtemp, rm } from 'node:fs/promises';
+import { mkdir, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import sharp from 'sharp';
 import { afterAll, afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { openDiskMedia } from '../../../backend/media/diskMedia';
 import { realisticJpeg, tinyJpeg } from '../../support/jpegs';
@@ -86,6 +87,20 @@ test('a preview is made after the reply, and again on demand if it is lost', asy
   await rm(join(folder, (await previews())[0]));
   expect((await world.owner.get(urls.preview)).bytes).toEqual(bytes);
 });
+
+test.each(['Photos [2027]', "Jobs, '27", 'Büro 📷'])(
+  'previews are made in a data folder named %s',
+  async (name) => {
+    const dataDir = join(folder, name);
+    await mkdir(dataDir);
+    Object.assign(media, openDiskMedia(dataDir));
+    const { urls } = await uploadPhoto(world.owner, sessionId, {
+      photo: await tinyJpeg(3, 4000, 3000),
+    });
+    const { bytes } = await world.owner.get(urls.preview);
+    expect((await sharp(bytes).metadata()).width).toBe(1600);
+  },
+);
 
 test('a preview that cannot be kept is still shown', async () => {
   media.addPreview = noSpace;

@@ -195,10 +195,19 @@ test.each(Object.keys(recorded))(
   },
 );
 
-test('the preview is 1600 px on its long edge', async () => {
-  const { preview } = await roundTrip(await tinyJpeg(2, 1800, 2400));
-  expect(await sharp(preview).metadata()).toMatchObject({
-    width: 1200,
-    height: 1600,
-  });
-});
+test.each([
+  [1800, 2400, 1200, 1600],
+  [4000, 3000, 1600, 1200],
+  [2401, 3201, 1200, 1600],
+  [4799, 3, 1600, 1],
+  [4000, 1, 1600, 1],
+  [6400, 1600, 1600, 400],
+])(
+  'the preview of %i by %i is 1600 px on its long edge',
+  async (sentWidth, sentHeight, width, height) => {
+    const { preview } = await roundTrip(
+      await tinyJpeg(2, sentWidth, sentHeight),
+    );
+    expect(await sharp(preview).metadata()).toMatchObject({ width, height });
+  },
+);
