@@ -3,10 +3,6 @@ import { messages } from './messages';
 /** Every refusal that the server makes, with a message fit to show to a person. */
 export const refusals = {
   invalid_input: { status: 400, message: 'The request is not valid' },
-  reset_link_invalid: {
-    status: 400,
-    message: 'This reset link has expired or was already used',
-  },
   nothing_to_share: {
     status: 400,
     message: 'No photo has been uploaded yet, so there is nothing to share',

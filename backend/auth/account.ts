@@ -3,7 +3,7 @@ import type { Services } from '../boot/services';
 import { links } from '../db/models/links';
 import { signIns } from '../db/models/signIns';
 import { users } from '../db/models/users';
-import { purgeAccount } from '../sessions/purgeAccount';
+import { purgeAccount } from './purgeAccount';
 import { toUser } from './toUser';
 
 export const readAccount = async ({ db }: Services, userId: string) => {

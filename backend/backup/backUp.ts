@@ -12,7 +12,7 @@ import { photos } from '../db/models/photos';
 import { writeChecksumFile } from './checksumFile';
 import {
   copyFiles,
-  syncFoldersOf,
+  flushFoldersOf,
   writeChecksummed,
   type Checksums,
   type Progress,
@@ -29,7 +29,7 @@ const dumpRecords = (db: Database, folder: string) =>
         const rows = dumpTable(transaction, table);
         checksums.set(path, await writeChecksummed(join(folder, path), rows));
       }
-      await syncFoldersOf(folder, [...checksums.keys()]);
+      await flushFoldersOf(folder, [...checksums.keys()]);
       return checksums;
     },
     { isolationLevel: 'repeatable read' },

@@ -1,8 +1,8 @@
 import { readFile, rename, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { StartFailure } from '../config/StartFailure';
-import { unlessMissing } from '../media/unlessMissing';
-import { syncFolder } from '../media/syncFolder';
+import { flushFolder } from '../disk/flush';
+import { unlessMissing } from '../disk/unlessMissing';
 import type { Checksums } from './copyFiles';
 
 /** In the form that `sha256sum --check` reads. It appears last, so only a whole backup has one. */
@@ -13,7 +13,7 @@ export const writeChecksumFile = async (folder: string, sums: Checksums) => {
   const lines = [...sums].map(([file, sum]) => `${sum}  ${file}\n`);
   await writeFile(`${path}.new`, lines.join(''), { flush: true });
   await rename(`${path}.new`, path);
-  await syncFolder(folder);
+  await flushFolder(folder);
 };
 
 export const damagedBackup = (file: string) =>

@@ -3,7 +3,7 @@ import { createReadStream } from 'node:fs';
 import { mkdir, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import pLimit from 'p-limit';
-import { syncFolder } from '../media/syncFolder';
+import { flushFolder } from '../disk/flush';
 
 export interface Progress {
   start(total: number, done: number): void;
@@ -47,9 +47,9 @@ const inSteps = async (
 const withParents = (path: string): string[] =>
   path === '.' ? [path] : [path, ...withParents(dirname(path))];
 
-export const syncFoldersOf = (root: string, files: string[]) =>
+export const flushFoldersOf = (root: string, files: string[]) =>
   inSteps([...new Set(files.map(dirname).flatMap(withParents))], (folder) =>
-    syncFolder(join(root, folder)),
+    flushFolder(join(root, folder)),
   );
 
 export const copyFiles = async (
@@ -66,7 +66,7 @@ export const copyFiles = async (
       checksums.set(path, await writeChecksummed(join(to, path), content));
       progress?.increment();
     });
-    await syncFoldersOf(to, paths);
+    await flushFoldersOf(to, paths);
   } finally {
     progress?.stop();
   }

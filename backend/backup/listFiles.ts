@@ -1,6 +1,6 @@
 import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
-import { unlessMissing } from '../media/unlessMissing';
+import { unlessMissing } from '../disk/unlessMissing';
 
 /** The files under one folder of a root, as paths from that root. None if it is missing. */
 export const listFiles = async (

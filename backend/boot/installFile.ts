@@ -2,7 +2,7 @@ import { existsSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { z } from 'zod';
 import { StartFailure } from '../config/StartFailure';
-import { syncPath } from './syncPath';
+import { flushPathSync } from '../disk/flush';
 
 const installSchema = z.object({
   secret: z.hex().length(64),
@@ -40,5 +40,5 @@ export const writeInstallFile = (dataDir: string, install: Install) => {
   const draft = `${pathIn(dataDir)}.new`;
   writeFileSync(draft, JSON.stringify(install), { mode: 0o600, flush: true });
   renameSync(draft, pathIn(dataDir));
-  syncPath(dataDir);
+  flushPathSync(dataDir);
 };

@@ -2,7 +2,7 @@ import type { Settings } from '../config/settings';
 import { createApp } from '../express/createApp';
 import { openDiskMedia } from '../media/diskMedia';
 import type { MediaStore } from '../media/mediaStore';
-import { startCleanUp } from '../photos/cleanUp';
+import { startCleanUp } from './cleanUp';
 import { secretOf } from './installFile';
 import { listen } from './listen';
 import { createLog, type Log } from './log';

@@ -7,9 +7,9 @@ import {
 import { Router } from 'express';
 import { toUser } from '../auth/toUser';
 import type { Services } from '../boot/services';
+import { readChanges } from '../changes/readChanges';
 import { listPhotoChanges } from '../photos/listPhotos';
 import { photoRecordOf } from '../photos/photoReply';
-import { readChanges } from '../sessions/readChanges';
 import { sessionReply } from '../sessions/sessionReply';
 import { caller, recordRequest } from './recordRequest';
 

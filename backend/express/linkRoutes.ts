@@ -8,8 +8,8 @@ import { createLink } from '../links/createLink';
 import { isLive } from '../links/isLive';
 import { listLinks } from '../links/listLinks';
 import { revokeLink } from '../links/revokeLink';
+import { idInPath } from './parameters';
 import { publicOrigin } from './publicOrigin';
-import { idInPath } from './recordRequest';
 import { requireSignIn, signedIn } from './requireSignIn';
 
 export const linkRoutes = (services: Services) => {

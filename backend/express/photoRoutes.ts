@@ -12,8 +12,9 @@ import { redeemPass } from '../photos/mediaPasses';
 import { photoReply } from '../photos/photoReply';
 import { ownedSession } from '../sessions/ownedSession';
 import { sessionReply } from '../sessions/sessionReply';
+import { passInQuery, sizeInPath } from './parameters';
 import { checkUploadLength, receiveUpload } from './receiveUpload';
-import { passInQuery, recordRequest, sizeInPath } from './recordRequest';
+import { recordRequest } from './recordRequest';
 
 const takeUpload = async (
   services: Services,

@@ -12,7 +12,8 @@ import { dismissNoteVersion, listNoteVersions } from '../sessions/keptNotes';
 import { listSessions } from '../sessions/listSessions';
 import { ownedSession } from '../sessions/ownedSession';
 import { sessionReply } from '../sessions/sessionReply';
-import { caller, recordRequest, versionInPath } from './recordRequest';
+import { versionInPath } from './parameters';
+import { caller, recordRequest } from './recordRequest';
 
 export const sessionRoutes = (services: Services) =>
   Router()

@@ -1,8 +1,7 @@
 import { Refusal } from '@work-photos/shared/errors';
-import { photoSizes } from '@work-photos/shared/protocol';
 import { sharedPhotoPath } from '@work-photos/shared/sharePaths';
 import { create as contentDisposition } from 'content-disposition';
-import { Router } from 'express';
+import { Router, type Request } from 'express';
 import { z } from 'zod';
 import type { Services } from '../boot/services';
 import { archiveName } from '../links/fileNames';
@@ -13,13 +12,10 @@ import { planArchive } from '../links/planArchive';
 import { sharedPhotoFinder } from '../links/sharedPhotoFinder';
 import { TOKEN_PATTERN } from '../links/token';
 import { sendPhoto } from '../media/sendPhoto';
-import { idInPath } from './recordRequest';
+import { idInPath, sizeInPath } from './parameters';
 import { privateHeaders } from './sendPage';
 
-const signedPath = idInPath.extend({
-  pass: z.string(),
-  size: z.enum(photoSizes),
-});
+const signedPath = sizeInPath.extend({ pass: z.string() });
 const tokenInPath = z.object({ token: z.string() });
 const underLink = (rest: string) => new RegExp(`^/s/${TOKEN_PATTERN}/${rest}$`);
 
@@ -27,6 +23,8 @@ const underLink = (rest: string) => new RegExp(`^/s/${TOKEN_PATTERN}/${rest}$`);
 export const shareDownloads = (services: Services) => {
   const { db, media } = services;
   const findSharedPhoto = sharedPhotoFinder(services);
+  const linkOf = (request: Request) =>
+    findLiveLink(services, tokenInPath.parse(request.params));
   const storageKeyOf = async (linkId: string, photoId: string) => {
     const storageKey = await findSharedPhoto({ linkId, photoId });
     if (!storageKey) throw new Refusal('link_unavailable');
@@ -51,10 +49,7 @@ export const shareDownloads = (services: Services) => {
 
     .get(underLink('photos/(?<id>[^/]+)'), async (request, response) => {
       const { id } = idInPath.parse(request.params);
-      const link = await findLiveLink(
-        services,
-        tokenInPath.parse(request.params),
-      );
+      const link = await linkOf(request);
       await storageKeyOf(link.id, id);
       const pass = issueLinkPass(services, link.id);
       const query = 'download' in request.query ? '?download' : '';
@@ -64,10 +59,7 @@ export const shareDownloads = (services: Services) => {
     })
 
     .get(underLink('pass'), async (request, response) => {
-      const link = await findLiveLink(
-        services,
-        tokenInPath.parse(request.params),
-      );
+      const link = await linkOf(request);
       response
         .set(privateHeaders)
         .type('text')
@@ -75,10 +67,7 @@ export const shareDownloads = (services: Services) => {
     })
 
     .get(underLink('download'), async (request, response) => {
-      const link = await findLiveLink(
-        services,
-        tokenInPath.parse(request.params),
-      );
+      const link = await linkOf(request);
       const files = await listLinkFiles(db, link);
       const archive = await planArchive(files, link.timeZone);
       response.set({

@@ -4,11 +4,11 @@ import { Refusal } from '@work-photos/shared/errors';
 import type { NewLink } from '@work-photos/shared/schemas/link';
 import { and, count, eq, inArray, sql } from 'drizzle-orm';
 import type { Services } from '../boot/services';
+import { writeAccount } from '../changes/writeAccount';
 import type { Database } from '../db/database';
 import { linkPhotos, links } from '../db/models/links';
 import { photos } from '../db/models/photos';
 import { ownedSession } from '../sessions/ownedSession';
-import { writeAccount } from '../sessions/writeAccount';
 import { newToken } from './token';
 
 /** Fixes what the link holds, so that a photo taken later never reaches its recipient. */

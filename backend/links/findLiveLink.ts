@@ -1,12 +1,16 @@
 import { Refusal } from '@work-photos/shared/errors';
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { Services } from '../boot/services';
 import { links } from '../db/models/links';
 import { sessions } from '../db/models/sessions';
 import { isLive } from './isLive';
 import { publicTitle } from './publicTitle';
 
-const findWhere = async ({ db, now }: Services, match: SQL) => {
+export const findLiveLink = async (
+  { db, now }: Services,
+  by: { token: string } | { id: string },
+) => {
+  const match = 'token' in by ? eq(links.token, by.token) : eq(links.id, by.id);
   const [link] = await db
     .select({
       id: links.id,
@@ -23,13 +27,4 @@ const findWhere = async ({ db, now }: Services, match: SQL) => {
 };
 
 /** All that a recipient may learn of a link and its session. */
-export type LiveLink = Awaited<ReturnType<typeof findWhere>>;
-
-export const findLiveLink = (
-  services: Services,
-  by: { token: string } | { id: string },
-) =>
-  findWhere(
-    services,
-    'token' in by ? eq(links.token, by.token) : eq(links.id, by.id),
-  );
+export type LiveLink = Awaited<ReturnType<typeof findLiveLink>>;

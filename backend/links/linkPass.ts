@@ -1,20 +1,13 @@
 import { HOUR } from '@work-photos/shared/durations';
-import { isSigned, sign } from '../auth/signature';
+import { readSignedToken, signedToken } from '../auth/signedToken';
 import type { Services } from '../boot/services';
 
-const PURPOSE = 'link';
-
 /** Opens one link's photos for an hour, and only while that link is live. One serves a whole page. */
-export const issueLinkPass = ({ secret, now }: Services, linkId: string) => {
-  const claim = `${linkId}.${now() + HOUR}`;
-  return `${claim}.${sign(secret, PURPOSE, claim)}`;
-};
+export const issueLinkPass = ({ secret, now }: Services, linkId: string) =>
+  signedToken(secret, 'link', linkId, now() + HOUR);
 
 /** The link that a pass was issued for, or null if it is forged or its hour is over. */
 export const linkIdOfPass = ({ secret, now }: Services, pass: string) => {
-  const [linkId = '', expiry = '', ...signature] = pass.split('.');
-  const valid =
-    Number(expiry) > now() &&
-    isSigned(secret, PURPOSE, `${linkId}.${expiry}`, signature.join('.'));
-  return valid ? linkId : null;
+  const claim = readSignedToken(secret, 'link', pass);
+  return claim && claim.number > now() ? claim.subject : null;
 };

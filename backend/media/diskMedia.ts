@@ -1,22 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { createReadStream, createWriteStream } from 'node:fs';
-import {
-  mkdir,
-  readdir,
-  readFile,
-  rename,
-  rm,
-  stat,
-  statfs,
-} from 'node:fs/promises';
+import { mkdir, readdir, readFile, rename, rm, stat } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { Refusal } from '@work-photos/shared/errors';
 import type { PhotoSize } from '@work-photos/shared/protocol';
 import pLimit from 'p-limit';
+import { flushFolder } from '../disk/flush';
+import { freeBytes } from '../disk/freeBytes';
+import { unlessMissing } from '../disk/unlessMissing';
 import type { FileContent, MediaStore, StagedPhoto } from './mediaStore';
-import { syncFolder } from './syncFolder';
-import { unlessMissing } from './unlessMissing';
 
 // Photos stop short of filling the disk, so that notes and deletions can still be written.
 const FREE_SPACE_FLOOR = 256 * 1024 * 1024;
@@ -55,19 +48,19 @@ export const openDiskMedia = (
   const makeShard = async (shard: string) => {
     const made = await mkdir(shard, { recursive: true });
     if (!made && durableShards.has(shard)) return;
-    await Promise.all([photos, dataDir].map(syncFolder));
+    await Promise.all([photos, dataDir].map(flushFolder));
     durableShards.add(shard);
   };
 
   const moveIntoPlace = async (folder: string, target: string) => {
-    await Promise.all([syncFolder(folder), makeShard(dirname(target))]);
+    await Promise.all([flushFolder(folder), makeShard(dirname(target))]);
     await rename(folder, target);
-    await syncFolder(dirname(target));
+    await flushFolder(dirname(target));
   };
 
   const stage = async (): Promise<StagedPhoto> => {
-    const { bavail, bsize } = await statfs(dataDir);
-    if (bavail * bsize < freeSpaceFloor) throw new Refusal('disk_full');
+    if ((await freeBytes(dataDir)) < freeSpaceFloor)
+      throw new Refusal('disk_full');
     const storageKey = randomUUID();
     const folder = join(staging, storageKey);
     await mkdir(folder, { recursive: true });
@@ -110,7 +103,7 @@ export const openDiskMedia = (
       const fewAtATime = pLimit(4);
       await fewAtATime.map(folders, removeTree);
       await fewAtATime.map(new Set(folders.map(dirname)), (shard) =>
-        syncFolder(shard).catch(unlessMissing),
+        flushFolder(shard).catch(unlessMissing),
       );
     },
 

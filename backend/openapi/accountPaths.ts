@@ -25,7 +25,7 @@ export const accountPaths: ZodOpenApiPathsObject = {
       open: true,
       body: signUpRequest,
       replies: { 201: json('Created and signed in', signInReply) },
-      refuses: ['signup_closed', 'email_taken', 'too_many_requests'],
+      refuses: ['signup_closed', 'email_taken'],
     }),
   },
   '/auth/login': {

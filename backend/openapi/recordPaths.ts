@@ -31,7 +31,7 @@ import {
   passInQuery,
   sizeInPath,
   versionInPath,
-} from '../express/recordRequest';
+} from '../express/parameters';
 import { empty, file, json, operation } from './operation';
 
 const noSession: RefusalCode[] = ['session_not_found', 'session_deleted'];

@@ -4,13 +4,13 @@ import { notAfter } from '@work-photos/shared/rules/lastWriteWins';
 import type { UploadFields } from '@work-photos/shared/schemas/photo';
 import { eq } from 'drizzle-orm';
 import type { Services } from '../boot/services';
+import { wasDeleted } from '../changes/deletedRecords';
+import { writeAccount } from '../changes/writeAccount';
 import type { Database } from '../db/database';
 import { photos, type PhotoRow } from '../db/models/photos';
 import { acceptStagedPhoto } from '../media/acceptStagedPhoto';
 import type { StagedPhoto } from '../media/mediaStore';
-import { wasDeleted } from '../sessions/deletedRecords';
 import { ownedSession } from '../sessions/ownedSession';
-import { writeAccount } from '../sessions/writeAccount';
 import { recordPhotoChange } from './recordPhotoChange';
 import { claimFiles, holdFiles, releaseFiles } from './removalJournal';
 

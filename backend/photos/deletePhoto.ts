@@ -1,8 +1,8 @@
 import { eq } from 'drizzle-orm';
 import type { Services } from '../boot/services';
+import { rememberDeleted } from '../changes/deletedRecords';
+import { deleteRecord } from '../changes/deleteRecord';
 import { photos } from '../db/models/photos';
-import { rememberDeleted } from '../sessions/deletedRecords';
-import { deleteRecord } from '../sessions/deleteRecord';
 import { recordPhotoChange } from './recordPhotoChange';
 import { journalFilesOf } from './removalJournal';
 

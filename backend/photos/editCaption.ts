@@ -2,10 +2,10 @@ import { settleEdit } from '@work-photos/shared/rules/lastWriteWins';
 import type { CaptionEdit } from '@work-photos/shared/schemas/photo';
 import { and, eq } from 'drizzle-orm';
 import type { Services } from '../boot/services';
+import { refusalForMissing } from '../changes/deletedRecords';
+import { takeReceipt } from '../changes/takeReceipt';
+import { writeAccount } from '../changes/writeAccount';
 import { photos } from '../db/models/photos';
-import { refusalForMissing } from '../sessions/deletedRecords';
-import { takeReceipt } from '../sessions/takeReceipt';
-import { writeAccount } from '../sessions/writeAccount';
 import { recordPhotoChange } from './recordPhotoChange';
 
 /** Gives the photo as it now stands, whether the edit won or lost. */

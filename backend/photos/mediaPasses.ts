@@ -4,9 +4,9 @@ import { ownerMediaPath } from '@work-photos/shared/protocol';
 import { and, eq } from 'drizzle-orm';
 import { isSigned, sign } from '../auth/signature';
 import type { Services } from '../boot/services';
+import { refusalForMissing } from '../changes/deletedRecords';
 import { photos } from '../db/models/photos';
 import { signIns } from '../db/models/signIns';
-import { refusalForMissing } from '../sessions/deletedRecords';
 
 const PURPOSE = 'owner-media';
 const WHOLE_ACCOUNT = 'account';

@@ -1,13 +1,13 @@
 import { Refusal } from '@work-photos/shared/errors';
 import type { NewSession } from '@work-photos/shared/schemas/session';
 import type { Services } from '../boot/services';
+import { wasDeleted } from '../changes/deletedRecords';
+import { takeReceipt } from '../changes/takeReceipt';
+import { writeAccount } from '../changes/writeAccount';
 import { sessions } from '../db/models/sessions';
-import { wasDeleted } from './deletedRecords';
 import { endSupersededSessions } from './endSupersededSessions';
 import { newSessionRow } from './newSessionRow';
 import { ownedSession } from './ownedSession';
-import { takeReceipt } from './takeReceipt';
-import { writeAccount } from './writeAccount';
 
 export const createSession = (
   services: Services,

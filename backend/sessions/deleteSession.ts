@@ -1,11 +1,11 @@
 import { eq, sql } from 'drizzle-orm';
 import type { Services } from '../boot/services';
+import { rememberDeleted } from '../changes/deletedRecords';
+import { deleteRecord } from '../changes/deleteRecord';
 import { deletedIds } from '../db/models/deletedIds';
 import { photos } from '../db/models/photos';
 import { sessions } from '../db/models/sessions';
 import { journalFilesOf } from '../photos/removalJournal';
-import { rememberDeleted } from './deletedRecords';
-import { deleteRecord } from './deleteRecord';
 
 /** Its photos, links, kept notes and receipts go with the row. */
 export const deleteSession = (

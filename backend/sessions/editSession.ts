@@ -1,13 +1,13 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { SessionEdit } from '@work-photos/shared/schemas/session';
 import type { Services } from '../boot/services';
+import { takeReceipt } from '../changes/takeReceipt';
+import { writeAccount } from '../changes/writeAccount';
 import { endSupersededSessions } from './endSupersededSessions';
 import { keepNoteVersion } from './keptNotes';
 import { ownedSession } from './ownedSession';
 import { settleSessionEdit } from './settleSessionEdit';
-import { takeReceipt } from './takeReceipt';
 import { updateSession } from './updateSession';
-import { writeAccount } from './writeAccount';
 
 /** Gives the session as it now stands, whether the edit won or lost. */
 export const editSession = (

@@ -3,11 +3,11 @@ import type { WrittenNotes } from '@work-photos/shared/rules/noteConflict';
 import type { NoteVersion } from '@work-photos/shared/schemas/session';
 import { and, desc, eq } from 'drizzle-orm';
 import type { Services } from '../boot/services';
+import { writeAccount } from '../changes/writeAccount';
 import type { Database } from '../db/database';
 import { noteVersions } from '../db/models/noteVersions';
 import { ownedSession } from './ownedSession';
 import { updateSession } from './updateSession';
-import { writeAccount } from './writeAccount';
 
 /** False if that text is kept already. */
 export const keepNoteVersion = async (

@@ -1,7 +1,7 @@
 import { and, eq } from 'drizzle-orm';
+import { refusalForMissing } from '../changes/deletedRecords';
 import type { Database } from '../db/database';
 import { sessions } from '../db/models/sessions';
-import { refusalForMissing } from './deletedRecords';
 
 export const ownedSession = async (
   db: Database,

@@ -4,12 +4,12 @@ import { join, relative } from 'node:path';
 import { HOUR, SECOND, toIso } from '@work-photos/shared/durations';
 import { newSession } from '@work-photos/shared/schemas/session';
 import type { Services } from '../../backend/boot/services';
+import { writeAccount } from '../../backend/changes/writeAccount';
 import { photos } from '../../backend/db/models/photos';
 import { sessions } from '../../backend/db/models/sessions';
 import { acceptStagedPhoto } from '../../backend/media/acceptStagedPhoto';
 import { recordPhotoChange } from '../../backend/photos/recordPhotoChange';
 import { newSessionRow } from '../../backend/sessions/newSessionRow';
-import { writeAccount } from '../../backend/sessions/writeAccount';
 import type { ApiClient } from './apiClient';
 import { sha256, thumbnailOf, tinyJpeg } from './jpegs';
 

@@ -1,5 +1,4 @@
 import { Button, TextInput } from '@mantine/core';
-import { refusals } from '@work-photos/shared/errors';
 import { limits } from '@work-photos/shared/limits';
 import { Notice } from '../components/Notice';
 
@@ -22,7 +21,7 @@ export const ResetPage = ({ state, error }: ResetPageProps) => {
       return (
         <Notice
           icon="clock"
-          title={refusals.reset_link_invalid.message}
+          title="This reset link has expired or was already used"
           advice="Ask for a new one from the app's sign-in screen."
         />
       );

@@ -3,9 +3,9 @@ import { dirname } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { HOUR } from '@work-photos/shared/durations';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+import { cleanUp } from '../../../backend/boot/cleanUp';
 import { startServer } from '../../../backend/boot/startServer';
 import { readSettings } from '../../../backend/config/settings';
-import { cleanUp } from '../../../backend/photos/cleanUp';
 import { apiClient } from '../../support/apiClient';
 import { realisticJpeg, thumbnailOf } from '../../support/jpegs';
 import {

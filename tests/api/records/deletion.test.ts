@@ -4,9 +4,9 @@ import { dirname, join } from 'node:path';
 import { HOUR, MINUTE } from '@work-photos/shared/durations';
 import { eq, sql } from 'drizzle-orm';
 import { afterEach, describe, expect, test, vi } from 'vitest';
+import { cleanUp } from '../../../backend/boot/cleanUp';
 import { users } from '../../../backend/db/models/users';
 import { queryRows } from '../../../backend/db/queryRows';
-import { cleanUp } from '../../../backend/photos/cleanUp';
 import { claimFiles, holdFiles } from '../../../backend/photos/removalJournal';
 import {
   at,

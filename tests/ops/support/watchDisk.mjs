@@ -37,6 +37,5 @@ fs.promises.rename = (from, to) => {
   record(`rename ${from} ${to}`);
   return real.rename(from, to);
 };
-fs.statfsSync = (path) => reported(real.statfsSync(path));
 fs.promises.statfs = async (path) => reported(await real.statfs(path));
 syncBuiltinESMExports();

@@ -1,9 +1,9 @@
 import { HOUR, MINUTE } from '@work-photos/shared/durations';
 import { isNotNull } from 'drizzle-orm';
-import type { Services } from '../boot/services';
+import { purgeAccount } from '../auth/purgeAccount';
 import { users } from '../db/models/users';
-import { purgeAccount } from '../sessions/purgeAccount';
-import { removeJournalledFiles } from './removalJournal';
+import { removeJournalledFiles } from '../photos/removalJournal';
+import type { Services } from './services';
 
 const INTERVAL = 5 * MINUTE;
 

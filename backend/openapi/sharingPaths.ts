@@ -9,7 +9,7 @@ import type {
   ZodOpenApiOperationObject,
   ZodOpenApiPathsObject,
 } from 'zod-openapi';
-import { idInPath } from '../express/recordRequest';
+import { idInPath } from '../express/parameters';
 import { empty, file, json, operation, textInPath } from './operation';
 import { photoBytes } from './recordPaths';
 
@@ -32,7 +32,7 @@ const byLink = (
 
 const path = textInPath('token');
 
-export const linkPaths: ZodOpenApiPathsObject = {
+export const sharingPaths: ZodOpenApiPathsObject = {
   '/links': {
     get: operation('List the live links', {
       replies: { 200: json('The links', shareLinkList) },
