@@ -1,5 +1,5 @@
-import { siteDay, siteWallClock } from '@work-photos/shared/format/siteTime';
-import { cutText } from '@work-photos/shared/rules/title';
+import { cutText } from '@work-photos/shared/format/cutText';
+import { siteDay, siteFileTime } from '@work-photos/shared/format/siteTime';
 
 interface Site {
   title: string;
@@ -29,8 +29,6 @@ export const photoFileName = (
   photo: { position: number; takenAt: Date },
 ) => {
   const number = String(photo.position).padStart(4, '0');
-  const time = siteWallClock(photo.takenAt, site.timeZone)
-    .replace('T', ' ')
-    .replaceAll(':', '.');
+  const time = siteFileTime(photo.takenAt, site.timeZone);
   return `${fileTitle(site.title)} ${number} ${time}.jpg`;
 };

@@ -1,4 +1,4 @@
-import { metresBetween } from '@work-photos/shared/rules/distance';
+import { metresBetween } from '@work-photos/shared/rules/location';
 import type { Coordinates } from '@work-photos/shared/schemas/service';
 import { loadPlaces, type CountryPlaces } from './loadPlaces';
 

@@ -48,6 +48,13 @@ export const siteDate = (moment: Moment, timeZone: string) =>
 export const siteTime = (moment: Moment, timeZone: string) =>
   timeIn(timeZone).format(new Date(moment));
 
+/** "Wed, Jan 6, 2027 · 2:30 PM" at the site. */
+export const siteDateAndTime = (
+  moment: Moment,
+  timeZone: string,
+  between = ' · ',
+) => siteDate(moment, timeZone) + between + siteTime(moment, timeZone);
+
 /** "2027-01-06T14:30:05" on the site's wall clock. */
 export const siteWallClock = (moment: Moment, timeZone: string) => {
   const [month, day, year, ...time] = digitsIn(timeZone)
@@ -59,3 +66,7 @@ export const siteWallClock = (moment: Moment, timeZone: string) => {
 /** "2027-01-06" at the site: what the date filter compares. */
 export const siteDay = (moment: Moment, timeZone: string) =>
   siteWallClock(moment, timeZone).slice(0, 10);
+
+/** "2027-01-06 14.30.05" at the site, which every file system takes in a name. */
+export const siteFileTime = (moment: Moment, timeZone: string) =>
+  siteWallClock(moment, timeZone).replace('T', ' ').replace(/:/g, '.');

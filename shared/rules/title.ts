@@ -1,3 +1,4 @@
+import { cutText } from '../format/cutText';
 import { limits } from '../limits';
 
 interface Place {
@@ -5,10 +6,6 @@ interface Place {
   lat: number | null;
   lng: number | null;
 }
-
-/** Cuts to a length in UTF-16 units without splitting an emoji's surrogate pair. */
-export const cutText = (text: string, maxLength: number) =>
-  text.slice(0, maxLength).replace(/[\uD800-\uDBFF]$/, '');
 
 /** A session's title until the user types one. */
 export const derivedTitle = ({ address, lat, lng }: Place) => {

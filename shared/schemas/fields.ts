@@ -73,3 +73,7 @@ export const editOriginFields = {
   deviceId: line('The device id', 100).min(1).optional(),
   sequence: z.int().nonnegative().optional(),
 };
+
+/** What to tell someone who typed this, or undefined if it will do. */
+export const faultIn = (field: z.ZodType, typed: string) =>
+  field.safeParse(typed).error?.issues[0]?.message;

@@ -1,8 +1,8 @@
 import { HOUR, toIso } from '@work-photos/shared/durations';
 import { autoEndTime } from '@work-photos/shared/rules/autoEnd';
 import { retryDelay } from '@work-photos/shared/rules/backoff';
-import { metresBetween } from '@work-photos/shared/rules/distance';
 import { isLocalAddress } from '@work-photos/shared/rules/localAddress';
+import { metresBetween } from '@work-photos/shared/rules/location';
 import { searchableText, searchWords } from '@work-photos/shared/rules/search';
 import { derivedTitle } from '@work-photos/shared/rules/title';
 import { describe, expect, test } from 'vitest';

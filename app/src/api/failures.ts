@@ -32,6 +32,10 @@ export class SignedOutError extends Error {
   }
 }
 
+/** Says nothing against the work, which waits for a connection or a sign-in. */
+export const isPause = (error: unknown) =>
+  error instanceof OfflineError || error instanceof SignedOutError;
+
 export const refusalCode = (error: unknown) =>
   error instanceof ServerRefusal ? error.code : null;
 

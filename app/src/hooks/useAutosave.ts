@@ -1,6 +1,6 @@
+import { fitInsertion } from '@work-photos/shared/format/fitInsertion';
 import { countOf } from '@work-photos/shared/format/quantities';
 import { useState } from 'react';
-import { fitInsertion } from './fitInsertion';
 
 interface AutosaveOptions<Stored> {
   stored: Stored;

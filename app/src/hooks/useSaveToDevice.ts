@@ -1,5 +1,5 @@
 import { countOf } from '@work-photos/shared/format/quantities';
-import { siteWallClock } from '@work-photos/shared/format/siteTime';
+import { siteFileTime } from '@work-photos/shared/format/siteTime';
 import { messageOf, OfflineError } from '../api/failures';
 import { saveToGallery } from '../device/gallery';
 import type { PhotoView } from '../sync/views';
@@ -28,9 +28,7 @@ export const useSaveToDevice = (timeZone: string) => {
     let saved = 0;
     try {
       for (const photo of chosen) {
-        const time = siteWallClock(photo.takenAt, timeZone)
-          .replace('T', ' ')
-          .replace(/:/g, '.');
+        const time = siteFileTime(photo.takenAt, timeZone);
         await saveToGallery(
           sourceOf(photo),
           `${time} ${photo.id.slice(0, 4)}.jpg`,

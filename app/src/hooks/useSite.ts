@@ -1,10 +1,9 @@
 import { MINUTE, SECOND } from '@work-photos/shared/durations';
-import { limits } from '@work-photos/shared/limits';
-import { metresBetween } from '@work-photos/shared/rules/distance';
+import { isSameSite } from '@work-photos/shared/rules/location';
 import { useAtomValue } from 'jotai';
 import { useEffect, useState } from 'react';
+import { findSite } from '../atoms/findSite';
 import { lastSiteAtom, type Site } from '../atoms/lastSiteAtom';
-import { findSite } from './findSite';
 import { useWorkspace } from './useWorkspace';
 
 // An older fix may be from the last job.
@@ -25,9 +24,7 @@ export const useSite = () => {
   useEffect(() => {
     // The early address stands in for a fresh one, but only at the same site.
     const completed = (fresh: Site) =>
-      early &&
-      !fresh.address &&
-      metresBetween(early.fix, fresh.fix) <= limits.sameSiteMetres
+      early && !fresh.address && isSameSite(early.fix, fresh.fix)
         ? { ...fresh, address: early.address }
         : fresh;
     void findSite(sessions, {

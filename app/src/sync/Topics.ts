@@ -1,4 +1,5 @@
 import type { Live } from './contract';
+import { sameJson } from './equality';
 
 export type Topic =
   | 'account'
@@ -13,9 +14,6 @@ export type Topic =
   | `session:${string}`
   | `photos:${string}`
   | `progress:${string}`;
-
-export const sameJson = (a: unknown, b: unknown) =>
-  JSON.stringify(a) === JSON.stringify(b);
 
 /** Records say which topics they changed, and live values recompute only for theirs. */
 export class Topics {

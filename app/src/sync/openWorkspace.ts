@@ -11,7 +11,7 @@ import { sessionActions } from './actions/sessionActions';
 import { bestEffort } from './bestEffort';
 import type { Workspace } from './contract';
 import { createTimeline } from './reading/createTimeline';
-import { currentUser } from './reading/sessionFields';
+import { currentUser } from './reading/currentUser';
 import { summarizeUploads } from './reading/summarizeUploads';
 import { ACCOUNT } from './records/edits';
 import { openRecords } from './records/openRecords';

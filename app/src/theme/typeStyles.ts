@@ -29,12 +29,12 @@ export const typeStyles = StyleSheet.create({
 });
 export type TypeStyle = keyof typeof typeStyles;
 
-/** How far text follows the system's text size. */
-export const MAX_GROWTH = 2;
-
 /** Titles are large already, and badges sit in a fixed tile, so these grow less with the system's text size. */
-export const growthLimits: Partial<Record<TypeStyle, number>> = {
+const growthLimits: Partial<Record<TypeStyle, number>> = {
   display: 1.3,
   title: 1.5,
   badge: 1.3,
 };
+
+/** How far text follows the system's text size. */
+export const maxGrowth = (kind: TypeStyle) => growthLimits[kind] ?? 2;

@@ -1,4 +1,4 @@
-import { siteDate, siteTime } from '@work-photos/shared/format/siteTime';
+import { siteDateAndTime } from '@work-photos/shared/format/siteTime';
 import { sharedPhotoPath } from '@work-photos/shared/sharePaths';
 import type { CSSProperties } from 'react';
 
@@ -38,7 +38,7 @@ export const PhotoTile = (props: PhotoTileProps) => {
       id={props.id}
       href={href}
       style={shapeOf(photo)}
-      data-time={`${siteDate(photo.takenAt, timeZone)} · ${siteTime(photo.takenAt, timeZone)}`}
+      data-time={siteDateAndTime(photo.takenAt, timeZone)}
     >
       <img
         src={thumbnail}

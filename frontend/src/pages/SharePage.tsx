@@ -1,6 +1,6 @@
 import { Button, Text, Title } from '@mantine/core';
 import { byteSize, countOf } from '@work-photos/shared/format/quantities';
-import { siteDate, siteTime } from '@work-photos/shared/format/siteTime';
+import { siteDate, siteDateAndTime } from '@work-photos/shared/format/siteTime';
 import { linkPaths } from '@work-photos/shared/sharePaths';
 import { builtAssets } from '../builtAssets';
 import { ChatPreview } from '../components/ChatPreview';
@@ -66,7 +66,7 @@ export const SharePage = (props: SharePageProps) => {
       </main>
       {expiresAt && (
         <footer className="quiet">
-          {`This link works until ${siteDate(expiresAt, timeZone)}, ${siteTime(expiresAt, timeZone)}. Download the photos to keep them.`}
+          {`This link works until ${siteDateAndTime(expiresAt, timeZone, ', ')}. Download the photos to keep them.`}
         </footer>
       )}
     </Document>

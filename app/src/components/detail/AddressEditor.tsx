@@ -1,9 +1,9 @@
 import { limits } from '@work-photos/shared/limits';
+import { isApproximate } from '@work-photos/shared/rules/location';
 import { useAutosave } from '../../hooks/useAutosave';
 import { useToast } from '../../hooks/useToast';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import type { SessionView } from '../../sync/views';
-import { isApproximate } from '../start/isApproximate';
 import { TextField } from '../ui/TextField';
 import { ThemedText } from '../ui/ThemedText';
 

@@ -7,9 +7,9 @@ import {
 } from 'react-native-keyboard-controller';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import type { PhotoListView, PhotoView } from '../../sync/views';
+import { NoPhotos } from '../photos/NoPhotos';
 import { openPhoto } from '../photos/openPhoto';
 import { PhotoTile } from '../photos/PhotoTile';
-import { NoPhotos } from './NoPhotos';
 
 interface PhotoGridProps {
   list: PhotoListView;

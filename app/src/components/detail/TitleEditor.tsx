@@ -1,5 +1,5 @@
 import { limits } from '@work-photos/shared/limits';
-import { titleField } from '@work-photos/shared/schemas/fields';
+import { faultIn, titleField } from '@work-photos/shared/schemas/fields';
 import { useRef } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { useAutosave } from '../../hooks/useAutosave';
@@ -58,12 +58,7 @@ export const TitleEditor = ({ session }: { session: SessionView }) => {
           onPress={() => field.current?.focus()}
         />
       </View>
-      <Problem
-        text={
-          titleField.safeParse(input.value).error?.issues[0]?.message ??
-          overflow
-        }
-      />
+      <Problem text={faultIn(titleField, input.value) ?? overflow} />
     </View>
   );
 };

@@ -1,4 +1,4 @@
-import { siteDate, siteTime } from '@work-photos/shared/format/siteTime';
+import { siteDateAndTime } from '@work-photos/shared/format/siteTime';
 import type { NoteVersion } from '@work-photos/shared/schemas/session';
 import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -65,7 +65,7 @@ export const KeptNotesSheet = ({
           style={[styles.version, { backgroundColor: palette.surface }]}
         >
           <ThemedText kind="small" tone="quiet">
-            {`Written ${siteDate(version.updatedAt, timeZone)} · ${siteTime(version.updatedAt, timeZone)}`}
+            {`Written ${siteDateAndTime(version.updatedAt, timeZone)}`}
           </ThemedText>
           <ThemedText selectable>{version.notes}</ThemedText>
           <Row spread wrap style={styles.actions}>

@@ -1,5 +1,5 @@
 import { countOf } from '@work-photos/shared/format/quantities';
-import { siteDate, siteTime } from '@work-photos/shared/format/siteTime';
+import { siteDateAndTime } from '@work-photos/shared/format/siteTime';
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { useOnline } from '../../hooks/useOnline';
@@ -47,7 +47,7 @@ export const SessionCard = ({ sessionId, stacked }: SessionCardProps) => {
           </ThemedText>
         )}
         <ThemedText kind="small" tone="quiet">
-          {`${siteDate(startedAt, timeZone)} · ${siteTime(startedAt, timeZone)}`}
+          {siteDateAndTime(startedAt, timeZone)}
         </ThemedText>
         {(photoCount === 0 || uploads.pending > 0) && (
           <StatusLine icon="image" text={countOf(photoCount, 'photo')} />

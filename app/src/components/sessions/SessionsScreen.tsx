@@ -5,6 +5,7 @@ import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useSessionIds } from '../../hooks/useSessionIds';
 import type { SessionFilter } from '../../sync/views';
 import { column, space, widths } from '../../theme/metrics';
+import { SyncSummary } from '../shell/SyncSummary';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Row } from '../ui/Row';
@@ -15,7 +16,6 @@ import { NoSessions } from './NoSessions';
 import { SessionCard } from './SessionCard';
 import { SessionFilters } from './SessionFilters';
 import { StartSessionButton } from './StartSessionButton';
-import { SyncSummary } from './SyncSummary';
 
 const CARD_WIDTH = 270;
 // Beyond this, words beside a cover would have too little room.

@@ -7,7 +7,6 @@ import { useToast } from '../../hooks/useToast';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import { palettes } from '../../theme/palettes';
 import { usePalette } from '../../theme/usePalette';
-
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { SettingRow } from './SettingRow';
 

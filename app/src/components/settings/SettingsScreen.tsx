@@ -4,7 +4,7 @@ import { appVersion } from '../../device/appSettings';
 import { useLive } from '../../hooks/useLive';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import { widths } from '../../theme/metrics';
-import { SyncSummary } from '../sessions/SyncSummary';
+import { SyncSummary } from '../shell/SyncSummary';
 import { Row } from '../ui/Row';
 import { Screen } from '../ui/Screen';
 import { ScrollingForm } from '../ui/ScrollingForm';

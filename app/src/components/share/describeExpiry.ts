@@ -1,10 +1,10 @@
-import { siteDate, siteTime } from '@work-photos/shared/format/siteTime';
+import { siteDateAndTime } from '@work-photos/shared/format/siteTime';
 import type { ShareLink } from '@work-photos/shared/schemas/link';
 import { device } from '../../device/device';
 
 export const describeExpiry = ({ expiresAt }: ShareLink) => {
   const zone = device.clock.timeZone();
   return expiresAt
-    ? `Expires ${siteDate(expiresAt, zone)}, ${siteTime(expiresAt, zone)}`
+    ? `Expires ${siteDateAndTime(expiresAt, zone, ', ')}`
     : 'Never expires';
 };

@@ -1,8 +1,8 @@
 import { useSetAtom } from 'jotai';
 import { useEffect } from 'react';
+import { findSite } from '../../atoms/findSite';
 import { lastSiteAtom } from '../../atoms/lastSiteAtom';
 import { keepAwake } from '../../device/keepAwake';
-import { findSite } from '../../hooks/findSite';
 import { useLive } from '../../hooks/useLive';
 import { useOnOpen } from '../../hooks/useOnOpen';
 import { useWorkspace } from '../../hooks/useWorkspace';

@@ -1,7 +1,7 @@
 import { messages } from '@work-photos/shared/messages';
+import { isApproximate } from '@work-photos/shared/rules/location';
 import type { Site } from '../../atoms/lastSiteAtom';
 import { StatusLine } from '../ui/StatusLine';
-import { isApproximate } from './isApproximate';
 
 export const SiteStatus = ({
   site,

@@ -1,5 +1,9 @@
 import { derivedTitle } from '@work-photos/shared/rules/title';
-import { addressField, titleField } from '@work-photos/shared/schemas/fields';
+import {
+  addressField,
+  faultIn,
+  titleField,
+} from '@work-photos/shared/schemas/fields';
 import { router } from 'expo-router';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { Platform, View, type TextInput } from 'react-native';
@@ -44,12 +48,8 @@ export const StartScreen = () => {
   const title =
     typedTitle ??
     (hasAddress ? derivedTitle({ address, lat: null, lng: null }) : '');
-  const addressError =
-    addressField.safeParse(address).error?.issues[0]?.message;
-  const titleError =
-    typedTitle === null
-      ? null
-      : titleField.safeParse(title).error?.issues[0]?.message;
+  const addressError = faultIn(addressField, address);
+  const titleError = typedTitle === null ? null : faultIn(titleField, title);
 
   const addressInput = useRef<TextInput>(null);
   const mustType =

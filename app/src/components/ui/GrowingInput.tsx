@@ -1,11 +1,6 @@
 import type { Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
-import {
-  growthLimits,
-  MAX_GROWTH,
-  typeStyles,
-  type TypeStyle,
-} from '../../theme/typeStyles';
+import { maxGrowth, typeStyles, type TypeStyle } from '../../theme/typeStyles';
 import { usePalette } from '../../theme/usePalette';
 
 export interface GrowingInputProps extends TextInputProps {
@@ -35,7 +30,7 @@ export const GrowingInput = ({
   const palette = usePalette();
   return (
     <TextInput
-      maxFontSizeMultiplier={growthLimits[kind] ?? MAX_GROWTH}
+      maxFontSizeMultiplier={maxGrowth(kind)}
       placeholderTextColor={palette.quiet}
       cursorColor={palette.accent}
       style={[

@@ -1,7 +1,7 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { space } from '../../theme/metrics';
 import type { Tone } from '../../theme/palettes';
-import { MAX_GROWTH, typeStyles } from '../../theme/typeStyles';
+import { maxGrowth, typeStyles } from '../../theme/typeStyles';
 import { Glyph, type GlyphName } from './Glyph';
 import { ThemedText } from './ThemedText';
 
@@ -13,7 +13,7 @@ export interface Status {
 
 export const StatusLine = ({ icon, text, tone = 'quiet' }: Status) => {
   // The icon grows with the text, and stays level with its first line.
-  const growth = Math.min(useWindowDimensions().fontScale, MAX_GROWTH);
+  const growth = Math.min(useWindowDimensions().fontScale, maxGrowth('small'));
   const { fontSize, lineHeight } = typeStyles.small;
   return (
     <View style={styles.line}>

@@ -1,11 +1,6 @@
 import { Text, type TextProps } from 'react-native';
 import type { Tone } from '../../theme/palettes';
-import {
-  growthLimits,
-  MAX_GROWTH,
-  typeStyles,
-  type TypeStyle,
-} from '../../theme/typeStyles';
+import { maxGrowth, typeStyles, type TypeStyle } from '../../theme/typeStyles';
 import { usePalette } from '../../theme/usePalette';
 
 interface ThemedTextProps extends TextProps {
@@ -20,7 +15,7 @@ export const ThemedText = ({
   ...props
 }: ThemedTextProps) => (
   <Text
-    maxFontSizeMultiplier={growthLimits[kind] ?? MAX_GROWTH}
+    maxFontSizeMultiplier={maxGrowth(kind)}
     style={[
       typeStyles[kind],
       { color: usePalette()[tone], flexShrink: 1 },

@@ -1,4 +1,4 @@
-import { siteDate, siteTime } from '@work-photos/shared/format/siteTime';
+import { siteDateAndTime } from '@work-photos/shared/format/siteTime';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePhotoList } from '../../hooks/usePhotoList';
 import { useSession } from '../../hooks/useSession';
 import { column, space, widths } from '../../theme/metrics';
-import { NoPhotos } from '../detail/NoPhotos';
+import { NoPhotos } from '../photos/NoPhotos';
 import { PhotoActions } from '../photos/PhotoActions';
 import { Darkroom } from '../ui/Darkroom';
 import { EmptyState } from '../ui/EmptyState';
@@ -66,7 +66,7 @@ export const ViewerScreen = ({
       >
         <HeaderBar
           title={`${index + 1} of ${photos.length}`}
-          detail={`${siteDate(photo.takenAt, session.timeZone)} · ${siteTime(photo.takenAt, session.timeZone)}`}
+          detail={siteDateAndTime(photo.takenAt, session.timeZone)}
         />
         <View style={styles.fill}>
           <PhotoPager photos={photos} index={index} onTurn={turnTo} />

@@ -1,36 +1,12 @@
 import { limits } from '@work-photos/shared/limits';
-import { ownerMediaPath, type PhotoSize } from '@work-photos/shared/protocol';
 import { captionField } from '@work-photos/shared/schemas/fields';
 import { bestEffort } from '../bestEffort';
-import type { Live, PhotoActions } from '../contract';
+import type { PhotoActions } from '../contract';
 import { livePhotoList } from '../reading/livePhotoList';
-import type { Records } from '../records/openRecords';
+import { liveRemoteUrl } from '../reading/liveRemoteUrl';
 import { strandUnsentWork } from '../rescue/deletedSession';
 import { checked, submit, type ActionContext } from './context';
 import { stampAfterAll } from './stampEdit';
-
-const liveRemoteUrl = (
-  { topics, activity }: Records,
-  serverUrl: string,
-): PhotoActions['remoteUrl'] => {
-  const signer: Live<{
-    pass?: string;
-    url: ((photoId: string, size: PhotoSize) => string) | null;
-  }> = topics.live(
-    ['status'],
-    () => {
-      const pass = activity.mediaPass?.value;
-      return {
-        pass,
-        url: pass
-          ? (photoId, size) => serverUrl + ownerMediaPath(pass, photoId, size)
-          : null,
-      };
-    },
-    (a, b) => a.pass === b.pass,
-  );
-  return { get: () => signer.get().url, subscribe: signer.subscribe };
-};
 
 export const photoActions = (
   context: ActionContext,
@@ -83,10 +59,7 @@ export const photoActions = (
     async setCaption(sessionId, photoId, caption) {
       const value = checked(captionField, caption);
       const listed = photoLists.get(sessionId)?.photos.get(photoId);
-      const unsent = outbox
-        .changes(sessionId, 'caption')
-        .filter((change) => change.photoId === photoId)
-        .pop();
+      const unsent = outbox.latestCaption(sessionId, photoId);
       if (value === (unsent?.value ?? listed?.caption)) return;
       const versions = [
         unsent?.updatedAt,

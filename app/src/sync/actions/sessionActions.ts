@@ -1,5 +1,4 @@
-import { limits } from '@work-photos/shared/limits';
-import { metresBetween } from '@work-photos/shared/rules/distance';
+import { isSameSite } from '@work-photos/shared/rules/location';
 import { derivedTitle } from '@work-photos/shared/rules/title';
 import { addressField, titleField } from '@work-photos/shared/schemas/fields';
 import { refusalCode } from '../../api/failures';
@@ -154,7 +153,7 @@ export const sessionActions = (context: ActionContext): SessionActions => {
           address &&
           lat != null &&
           lng != null &&
-          metresBetween(place, { lat, lng }) <= limits.sameSiteMetres
+          isSameSite(place, { lat, lng })
         )
           return address;
       }

@@ -1,9 +1,9 @@
 import { siteDay } from '@work-photos/shared/format/siteTime';
 import { searchableText, searchWords } from '@work-photos/shared/rules/search';
+import { sameItems } from '../equality';
 import type { Records } from '../records/openRecords';
 import type { SessionFilter } from '../views';
 import type { Timeline } from './createTimeline';
-import { sameItems } from './sameItems';
 import { sessionFields, type SessionFields } from './sessionFields';
 
 const everySession: SessionFilter = { query: '', from: null, to: null };

@@ -1,38 +1,13 @@
+import { sameItems } from '../equality';
 import type { Records } from '../records/openRecords';
 import {
   byTimeTaken,
   hasFailed,
   type PendingPhoto,
 } from '../records/PendingPhotos';
-import type { PhotoListView, PhotoSource, PhotoView } from '../views';
-import { sameItems } from './sameItems';
-
-export const photoSource = (
-  { pending, saved }: Records,
-  photoId: string,
-): PhotoSource => {
-  const waiting = pending.get(photoId);
-  if (waiting) {
-    const full = pending.file(
-      waiting,
-      waiting.stage === 'shot' ? 'shot' : 'photo',
-    );
-    return {
-      photoId,
-      local: { thumbnail: pending.file(waiting, waiting.stage), full },
-    };
-  }
-  const copy = saved.get(photoId);
-  return {
-    photoId,
-    local: copy
-      ? {
-          thumbnail: saved.file(copy, 'thumbnail'),
-          full: saved.file(copy, 'photo'),
-        }
-      : null,
-  };
-};
+import type { PhotoListView, PhotoView } from '../views';
+import { isListCurrent } from './isListCurrent';
+import { photoSource } from './photoSource';
 
 const uploadState = (
   { activity }: Records,
@@ -49,14 +24,6 @@ const samePhoto = (a: PhotoView, b: PhotoView) =>
   ) &&
   a.source.local?.thumbnail.part === b.source.local?.thumbnail.part &&
   a.source.local?.thumbnail.folder === b.source.local?.thumbnail.folder;
-
-/** Whether the device's list of a session's uploaded photos is as new as the session. */
-export const isListCurrent = (
-  { cache, photoLists }: Records,
-  sessionId: string,
-) =>
-  (photoLists.get(sessionId)?.revision ?? 0) >=
-  (cache.get(sessionId)?.photosRevision ?? 0);
 
 /** A session's uploaded, kept and pending photos as one list. */
 export const livePhotoList = (records: Records, sessionId: string) => {

@@ -1,7 +1,8 @@
 import type { Records } from '../records/openRecords';
 import type { SaveStatus, SessionView } from '../views';
 import { lastPhotoTime, type Timeline } from './createTimeline';
-import { isListCurrent, photoSource } from './livePhotoList';
+import { isListCurrent } from './isListCurrent';
+import { photoSource } from './photoSource';
 import { sessionFields } from './sessionFields';
 import { summarizeUploads } from './summarizeUploads';
 

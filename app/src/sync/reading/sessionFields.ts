@@ -1,5 +1,5 @@
 import { derivedTitle } from '@work-photos/shared/rules/title';
-import { ACCOUNT, type ChangeOf } from '../records/edits';
+import { type ChangeOf } from '../records/edits';
 import type { Records } from '../records/openRecords';
 
 const asCreated = ({ origin, notes, updatedAt }: ChangeOf<'create'>) => ({
@@ -52,9 +52,3 @@ export const sessionFields = (records: Records, id: string) => {
 };
 
 export type SessionFields = NonNullable<ReturnType<typeof sessionFields>>;
-
-export const currentUser = ({ cache, outbox }: Records) => ({
-  ...cache.user,
-  keepLocalCopy:
-    outbox.latest(ACCOUNT, 'keepLocalCopy')?.value ?? cache.user.keepLocalCopy,
-});

@@ -38,6 +38,12 @@ export class Outbox extends BySession<number, Edit> {
     return this.changes(sessionId, kind).pop();
   }
 
+  latestCaption(sessionId: string, photoId: string) {
+    return this.changes(sessionId, 'caption')
+      .filter((change) => change.photoId === photoId)
+      .pop();
+  }
+
   /** Sessions whose creation the server has not confirmed. Their photos and other edits wait for it. */
   uncreatedSessionIds() {
     return new Set(

@@ -29,6 +29,10 @@ export interface PendingPhoto extends QueueRecord {
 export const hasFailed = (photo: PendingPhoto) =>
   photo.attempts >= MAX_UPLOAD_ATTEMPTS;
 
+/** The file that holds the whole picture now. */
+export const fullSizePart = ({ stage }: PendingPhoto) =>
+  stage === 'shot' ? 'shot' : 'photo';
+
 export const byTimeTaken = (a: { takenAt: string }, b: { takenAt: string }) =>
   a.takenAt < b.takenAt ? -1 : Number(a.takenAt > b.takenAt);
 

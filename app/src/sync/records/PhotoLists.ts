@@ -14,7 +14,7 @@ const listedPhoto = photoRecord.pick({
   caption: true,
   captionUpdatedAt: true,
 });
-export type ListedPhoto = z.infer<typeof listedPhoto>;
+type ListedPhoto = z.infer<typeof listedPhoto>;
 
 export const photoListRecord = z.object({
   sessionId: z.string(),

@@ -4,10 +4,11 @@ import {
   type Session,
 } from '@work-photos/shared/schemas/session';
 import { z } from 'zod';
+import { sameJson } from '../equality';
 import { userKey } from '../storage/Install';
 import type { OrderedWriter } from '../storage/OrderedWriter';
 import { Shelf } from '../storage/Shelf';
-import { sameJson, type Topics } from '../Topics';
+import { type Topics } from '../Topics';
 
 /** `stale` marks a record from before the server was restored from a backup. */
 const cachedSession = sessionSchema

@@ -12,7 +12,7 @@ import { SavedCopies } from './SavedCopies';
 import { SessionCache } from './SessionCache';
 
 /** What the transfers are doing now. None of it is stored. */
-export interface Activity {
+interface Activity {
   /** Of the photos being sent, from 0 to 1. */
   uploadProgress: Map<string, number>;
   preparing: boolean;

@@ -3,7 +3,7 @@ import { stampAfter } from '@work-photos/shared/rules/lastWriteWins';
 import { lastPhotoTime } from '../reading/createTimeline';
 import { sessionFields } from '../reading/sessionFields';
 import type { Records } from '../records/openRecords';
-import type { PendingPhoto } from '../records/PendingPhotos';
+import { fullSizePart, type PendingPhoto } from '../records/PendingPhotos';
 import { strandUnsentWork, unsentNotes } from './deletedSession';
 import { queuePastSession, unknownOrigin } from './recreateSession';
 
@@ -13,7 +13,7 @@ const movePhoto = async (
   photo: PendingPhoto,
   sessionId: string,
 ) => {
-  const stage = photo.stage === 'shot' ? 'shot' : 'photo';
+  const stage = fullSizePart(photo);
   const moved: PendingPhoto = {
     ...photo,
     photoId: device.newId(),
@@ -22,10 +22,7 @@ const movePhoto = async (
     attempts: 0,
     cause: null,
   };
-  const caption = outbox
-    .changes(photo.sessionId, 'caption')
-    .filter(({ photoId }) => photoId === photo.photoId)
-    .pop();
+  const caption = outbox.latestCaption(photo.sessionId, photo.photoId);
 
   await pending
     .alone(moved.photoId, async () => {

@@ -3,11 +3,10 @@ import {
   type Stamped,
 } from '@work-photos/shared/rules/lastWriteWins';
 import {
+  isPause,
   messageOf,
-  OfflineError,
   refusalCode,
   ServerRefusal,
-  SignedOutError,
 } from '../../api/failures';
 import type { RecordCalls } from '../../api/recordCalls';
 import { bestEffort } from '../bestEffort';
@@ -83,8 +82,7 @@ export class EditSender {
       this.attempts.delete(sessionId);
       activity.editFailures.delete(sessionId);
     } catch (error) {
-      if (error instanceof OfflineError || error instanceof SignedOutError)
-        throw error;
+      if (isPause(error)) throw error;
       await bestEffort(this.handleFailure(edit, error));
     } finally {
       activity.sendingEditId = null;

@@ -1,9 +1,9 @@
 import { SECOND } from '@work-photos/shared/durations';
 import type { Connection } from '../../api/Connection';
-import { messageOf, OfflineError, SignedOutError } from '../../api/failures';
+import { isPause, messageOf, OfflineError } from '../../api/failures';
 import type { RecordCalls } from '../../api/recordCalls';
 import { bestEffort } from '../bestEffort';
-import { isListCurrent } from '../reading/livePhotoList';
+import { isListCurrent } from '../reading/isListCurrent';
 import type { Records } from '../records/openRecords';
 import { EditSender } from './EditSender';
 import { pullChanges } from './pullChanges';
@@ -69,9 +69,7 @@ export class SyncLoop {
         await this.pass();
         activity.pullError = null;
       } catch (error) {
-        const expected =
-          error instanceof OfflineError || error instanceof SignedOutError;
-        activity.pullError = expected ? null : messageOf(error);
+        activity.pullError = isPause(error) ? null : messageOf(error);
         // A call that was cut while the app was suspended has not been tried yet.
         if (error instanceof OfflineError) this.again = true;
       }

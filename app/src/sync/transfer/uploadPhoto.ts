@@ -2,7 +2,7 @@ import type { UploadReply } from '@work-photos/shared/schemas/photo';
 import { refusalCode, TransferError } from '../../api/failures';
 import type { RecordCalls } from '../../api/recordCalls';
 import { bestEffort } from '../bestEffort';
-import { currentUser } from '../reading/sessionFields';
+import { currentUser } from '../reading/currentUser';
 import type { Records } from '../records/openRecords';
 import type { PendingPhoto } from '../records/PendingPhotos';
 import { acceptDeletion } from '../rescue/deletedSession';

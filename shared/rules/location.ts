@@ -1,3 +1,4 @@
+import { limits } from '../limits';
 import type { Coordinates } from '../schemas/service';
 
 const EARTH_RADIUS_METRES = 6_371_000;
@@ -11,3 +12,9 @@ export const metresBetween = (a: Coordinates, b: Coordinates) => {
       Math.sin(radians(b.lng - a.lng) / 2) ** 2;
   return 2 * EARTH_RADIUS_METRES * Math.asin(Math.sqrt(Math.min(1, haversine)));
 };
+
+export const isSameSite = (a: Coordinates, b: Coordinates) =>
+  metresBetween(a, b) <= limits.sameSiteMetres;
+
+export const isApproximate = ({ accuracy }: { accuracy: number | null }) =>
+  accuracy !== null && accuracy > limits.exactFixMetres;

@@ -1,4 +1,4 @@
-import { cutText } from '@work-photos/shared/rules/title';
+import { cutText } from './cutText';
 
 /** Shortens what was just typed or pasted, and never the text around it, until the whole fits. */
 export const fitInsertion = (

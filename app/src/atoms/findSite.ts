@@ -1,6 +1,6 @@
-import type { Site } from '../atoms/lastSiteAtom';
 import { locate } from '../device/location';
 import type { SessionActions } from '../sync/contract';
+import type { Site } from './lastSiteAtom';
 
 /** Reports the fix as soon as there is one, and gives it again with its address. */
 export const findSite = async (
