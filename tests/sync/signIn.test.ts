@@ -1,4 +1,4 @@
-import { HOUR, SECOND } from '@work-photos/shared/durations';
+import { HOUR, MINUTE, SECOND } from '@work-photos/shared/durations';
 import { expect, test } from 'vitest';
 import {
   answeredBy,
@@ -103,6 +103,37 @@ test('deleting the account leaves nothing on the phone, even if it is killed par
   expect(phone.auth.status).toBe('signedOut');
   expect(phone.storage.files.size).toBe(0);
   expect(phone.storage.allText()).not.toContain(phone.userId);
+});
+
+const isAccountDeletion = ({ method, url }) =>
+  method === 'delete' && url.endsWith('/account');
+
+test('deleting the account leaves nothing on the phone when its reply is lost', async () => {
+  const { phone, sessionId } = await rig.phoneInSession();
+  await phone.app.setKeepLocalCopy(true);
+  await rig.shoot(phone, sessionId, 'kept');
+  phone.fault = only(isAccountDeletion, loseReply);
+  await expect(phone.engine.deleteAccount()).rejects.toThrow();
+  await world.pass(MINUTE);
+  expect(phone.auth).toMatchObject({ status: 'signedOut', expired: false });
+  expect(phone.storage.files.size).toBe(0);
+  expect(phone.storage.allText()).not.toContain(phone.userId);
+});
+
+test('a deletion that never arrived costs no photo at a later forced sign-out', async () => {
+  const { phone, sessionId } = await rig.phoneInSession();
+  phone.fault = only(
+    (request) => isAccountDeletion(request) || isUpload(request),
+    cut,
+  );
+  await expect(phone.engine.deleteAccount()).rejects.toThrow();
+  await rig.shoot(phone, sessionId, 'a');
+  await rig.endSignIn(phone);
+  phone.fault = null;
+  await world.pass(MINUTE);
+  expect(phone.auth).toMatchObject({ status: 'signedOut', expired: true });
+  await rig.signIn(phone, phone.account);
+  expect(await rig.shotsOnServer(phone)).toEqual(['a']);
 });
 
 test('a damaged cache is pulled again', async () => {

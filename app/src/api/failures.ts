@@ -36,6 +36,10 @@ export class SignedOutError extends Error {
 export const isPause = (error: unknown) =>
   error instanceof OfflineError || error instanceof SignedOutError;
 
+/** The server may have done what was asked, or may never have heard of it. */
+export const isUnanswered = (error: unknown) =>
+  error instanceof OfflineError || error instanceof TransferError;
+
 export const refusalCode = (error: unknown) =>
   error instanceof ServerRefusal ? error.code : null;
 

@@ -1,7 +1,8 @@
+import { MINUTE } from '@work-photos/shared/durations';
 import type { SignInReply } from '@work-photos/shared/schemas/account';
 import axios, { type AxiosInstance } from 'axios';
 import { accountCalls } from '../api/accountCalls';
-import { messageOf } from '../api/failures';
+import { isUnanswered, messageOf } from '../api/failures';
 import type { Device } from '../device/ports';
 import { bestEffort } from './bestEffort';
 import type { AuthState, Engine } from './contract';
@@ -13,6 +14,22 @@ import { Topics } from './Topics';
 
 type SignedIn = Awaited<ReturnType<typeof openWorkspace>> & {
   signIn: StoredSignIn;
+  /** When the user last asked to delete the account and got no answer. */
+  deletionAskedAt?: number;
+};
+
+/**
+ * A sign-in that ends just after an unanswered deletion most likely ended with
+ * its account. That is no proof, so it never costs work that has no other copy.
+ */
+const seemsDeleted = (
+  { deletionAskedAt = -Infinity, workspace }: SignedIn,
+  nowMs: number,
+) => {
+  const { pending, edits } = workspace.unsent.get();
+  return (
+    Math.abs(nowMs - deletionAskedAt) < 5 * MINUTE && pending + edits === 0
+  );
 };
 
 /** Who is signed in on this device. There is one engine, so one queue, outbox and token refresh. */
@@ -48,11 +65,7 @@ export const createEngine = (
 
   const open = async (signIn: StoredSignIn) => {
     const onRefused = () =>
-      void bestEffort(
-        inTurn(async () =>
-          signedIn?.signIn === signIn ? leave({ expired: true }) : undefined,
-        ),
-      );
+      void bestEffort(inTurn(() => acceptRefusal(signIn)));
     const server = await serverAt(signIn.record.serverUrl);
     signedIn = {
       ...(await openWorkspace(await installed(), server, signIn, onRefused)),
@@ -80,6 +93,25 @@ export const createEngine = (
         serverUrl: install.record.serverUrl,
       });
     }
+  };
+
+  const leaveForGood = async (signIn: StoredSignIn) => {
+    const install = await installed();
+    await bestEffort(
+      install.update({
+        deletedUserIds: [
+          ...install.record.deletedUserIds,
+          signIn.record.user.id,
+        ],
+      }),
+    );
+    await leave({ expired: false });
+  };
+
+  const acceptRefusal = async (signIn: StoredSignIn) => {
+    if (signedIn?.signIn !== signIn) return;
+    if (seemsDeleted(signedIn, device.clock.now())) await leaveForGood(signIn);
+    else await leave({ expired: true });
   };
 
   const launch = async () => {
@@ -140,16 +172,13 @@ export const createEngine = (
 
     deleteAccount: () =>
       inTurn(async () => {
-        if (!signedIn) return;
-        const userId = signedIn.signIn.record.user.id;
-        await signedIn.deleteAccount();
-        const install = await installed();
-        await bestEffort(
-          install.update({
-            deletedUserIds: [...install.record.deletedUserIds, userId],
-          }),
-        );
-        await leave({ expired: false });
+        const account = signedIn;
+        if (!account) return;
+        await account.deleteAccount().catch((error: unknown) => {
+          if (isUnanswered(error)) account.deletionAskedAt = device.clock.now();
+          throw error;
+        });
+        await leaveForGood(account.signIn);
       }),
   };
 };
