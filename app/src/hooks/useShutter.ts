@@ -1,3 +1,5 @@
+import { refusals } from '@work-photos/shared/errors';
+import { limits } from '@work-photos/shared/limits';
 import { messages } from '@work-photos/shared/messages';
 import { useNavigation } from 'expo-router';
 import {
@@ -13,7 +15,7 @@ import { useUnsavedShots } from './useUnsavedShots';
 import { useWorkspace } from './useWorkspace';
 
 export const useShutter = (
-  sessionId: string,
+  { sessionId, photoCount }: { sessionId: string; photoCount: number },
   camera: RefObject<CameraHandle | null>,
 ) => {
   const { photos } = useWorkspace();
@@ -38,6 +40,8 @@ export const useShutter = (
   }, [heldExit, shooting, navigation]);
 
   const takeShot = async () => {
+    if (photoCount + shotsUnderway >= limits.photosPerSession)
+      throw new Error(refusals.session_full.message);
     if (!(await photos.hasRoom())) throw new Error(messages.storageFull);
     if (!camera.current) throw new Error('The camera is not open');
     haptics.shutter();

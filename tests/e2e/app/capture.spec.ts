@@ -1,5 +1,14 @@
-import { createSession } from '../../support/records';
-import { button, field, shown, takePhotos, tiles } from './actions';
+import { createSession, seedPhotos } from '../../support/records';
+import { startSeededServer } from '../../support/seededServer';
+import {
+  button,
+  field,
+  openSession,
+  shown,
+  signIn,
+  takePhotos,
+  tiles,
+} from './actions';
 import { expect, SITE, test } from './appTest';
 
 test('a burst of taps and an instant Done keep every shot', async ({
@@ -57,6 +66,30 @@ test('under 200 MB the shutter says "Storage full"', async ({
   await expect(shown(page, 'Storage full')).toBeVisible();
   await button(page, 'Done').click();
   await expect(tiles(page)).toHaveCount(1);
+});
+
+test('the shutter stops at the last photo that a session can hold', async ({
+  page,
+}) => {
+  const server = await startSeededServer(async (account) => {
+    const session = await createSession(account, { title: 'Big job' });
+    return (services) => seedPhotos(services, session, 4999);
+  });
+  try {
+    await signIn(page, server.owner.email, server.url);
+    await openSession(page, 'Big job');
+    await button(page, 'Add photos').click();
+    await takePhotos(page, 1, 4999);
+    await expect(shown(page, 'All 5,000 photos uploaded')).toBeVisible();
+    await button(page, 'Take photo').click();
+    await expect(
+      shown(page, 'A session holds at most 5,000 photos'),
+    ).toBeVisible();
+    await expect(button(page, /^Photo 5001,/)).toHaveCount(0);
+  } finally {
+    await page.close();
+    await server.stop();
+  }
 });
 
 test('a refused camera is explained', async ({ page, visitSession }) => {

@@ -1,3 +1,4 @@
+import { refusals } from '@work-photos/shared/errors';
 import { messages } from '@work-photos/shared/messages';
 import { View } from 'react-native';
 import { space } from '../../theme/metrics';
@@ -11,6 +12,12 @@ interface CameraNoticesProps {
   cameraProblem: string | null;
   onRestart: () => void;
 }
+
+const remedies: Record<string, string | undefined> = {
+  [messages.storageFull]:
+    'Free some space on this device, or let the waiting photos upload.',
+  [refusals.session_full.message]: 'Start a new session to take more.',
+};
 
 export const CameraNotices = ({
   sessionGone,
@@ -41,11 +48,7 @@ export const CameraNotices = ({
         icon="alert-triangle"
         tone="danger"
         text={shotProblem}
-        detail={
-          shotProblem === messages.storageFull
-            ? 'Free some space on this device, or let the waiting photos upload.'
-            : null
-        }
+        detail={remedies[shotProblem]}
       />
     )}
     <UnsavedShotsNotice />

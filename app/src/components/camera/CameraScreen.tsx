@@ -32,7 +32,10 @@ export const CameraScreen = ({ sessionId }: { sessionId: string }) => {
   const online = useOnline();
   const insets = useSafeAreaInsets();
   const camera = useRef<CameraHandle>(null);
-  const { shoot, shooting, problem } = useShutter(sessionId, camera);
+  const { shoot, shooting, problem } = useShutter(
+    { sessionId, photoCount: session?.photoCount ?? 0 },
+    camera,
+  );
   const [access, setAccess] = useState<CameraAccess | null>(null);
   const [facing, setFacing] = useState<'back' | 'front'>('back');
   const [flash, setFlash] = useState<Flash>('off');
