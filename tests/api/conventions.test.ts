@@ -1,6 +1,6 @@
+import { SERVER_TIME_HEADER } from '@work-photos/shared/protocol';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { version } from '../../package.json';
-import { SERVER_TIME_HEADER } from '../../shared/protocol';
 import { sessionBody } from '../support/records';
 import { startTestServer, type TestServer } from '../support/testServer';
 

@@ -5,10 +5,9 @@ import { backdrop, definitions, HEIGHT, WIDTH } from './shapes';
 
 const scenes = { ...outdoorScenes, ...indoorScenes };
 export type SceneName = keyof typeof scenes;
-export const sceneNames = Object.keys(scenes) as SceneName[];
 
 /** The part of the scene in the frame: left, top, width, height. */
-export const framings = {
+const framings = {
   wide: [0, 0, WIDTH, HEIGHT],
   left: [100, 0, 900, HEIGHT],
   right: [700, 0, 900, HEIGHT],

@@ -1,7 +1,6 @@
 import { defineConfig } from '@playwright/test';
-import { chromiumPath } from '../../scripts/chromium.mjs';
+import { launchOptions, phone } from '../support/browser';
 import type { WorkerOptions } from './fixtures';
-import { phone } from './phone';
 
 const sharePageSpecs = 'share-page/*.spec.ts';
 
@@ -18,13 +17,7 @@ export default defineConfig<object, WorkerOptions>({
     ...phone,
     permissions: ['camera', 'clipboard-read', 'clipboard-write'],
     screenshot: 'only-on-failure',
-    launchOptions: {
-      executablePath: chromiumPath(),
-      args: [
-        '--use-fake-device-for-media-stream',
-        '--use-fake-ui-for-media-stream',
-      ],
-    },
+    launchOptions: launchOptions(),
   },
   projects: [
     { name: 'app', testMatch: '*.spec.ts', testIgnore: sharePageSpecs },

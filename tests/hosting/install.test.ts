@@ -5,10 +5,10 @@ import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { expect, test } from 'vitest';
 import { version } from '../../package.json';
-import { newFolder, newStorage, serveOn } from '../ops/support/cleanedUp';
-import { expectSharedJob, makeSharedJob } from '../ops/support/sharedJob';
 import { checkout } from '../support/build';
+import { newFolder, newStorage, serveOn } from '../support/cleanedUp';
 import { runCommand } from '../support/serverProcess';
+import { expectSharedJob, makeSharedJob } from '../support/sharedJob';
 
 const timeout = 900_000;
 

@@ -5,15 +5,16 @@ import pg from 'pg';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { createLog } from '../../backend/boot/log';
 import { openPostgres } from '../../backend/db/openPostgres';
-import { newFolder, newStorage, serveOn } from '../ops/support/cleanedUp';
-import { expectOneLine } from '../ops/support/expectOneLine';
-import { expectSharedJob, makeSharedJob } from '../ops/support/sharedJob';
-import { beginUpload } from '../ops/support/slowUpload';
 import { apiClient } from '../support/apiClient';
+import { newFolder, newStorage, serveOn } from '../support/cleanedUp';
+import { expectOneLine } from '../support/expectOneLine';
 import { realisticJpeg } from '../support/jpegs';
+import { mediaFiles } from '../support/mediaFiles';
+import { startUpload, untilStaged } from '../support/partialUpload';
 import { startPostgres } from '../support/postgresServer';
-import { createSession, mediaFiles, sessionBody } from '../support/records';
+import { createSession, sessionBody } from '../support/records';
 import { runCommand } from '../support/serverProcess';
+import { expectSharedJob, makeSharedJob } from '../support/sharedJob';
 
 let postgres: Awaited<ReturnType<typeof startPostgres>>;
 beforeAll(async () => {
@@ -44,7 +45,8 @@ test("one instance's clean-up spares the other's upload", async () => {
   const owner = await one.signUp();
   const { id: sessionId } = await createSession(owner);
   const photo = await realisticJpeg(2, 1200, 900);
-  const upload = await beginUpload({ ...one, ...owner, sessionId }, { photo });
+  const upload = await startUpload(owner, sessionId, { photo });
+  await untilStaged(one);
 
   const abandoned = join(dataDir, 'staging/abandoned');
   await mkdir(abandoned);

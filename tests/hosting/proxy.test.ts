@@ -1,15 +1,15 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { readFile, writeFile } from 'node:fs/promises';
+import { Agent } from 'node:https';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import axios from 'axios';
-import { Agent } from 'node:https';
 import { expect, onTestFinished, test } from 'vitest';
-import { newFolder, newStorage, serveOn } from '../ops/support/cleanedUp';
-import { beginUpload } from '../ops/support/slowUpload';
+import { newFolder, newStorage, serveOn } from '../support/cleanedUp';
 import { freePort } from '../support/freePort';
 import { realisticJpeg } from '../support/jpegs';
+import { startUpload, untilStaged } from '../support/partialUpload';
 import { createSession } from '../support/records';
 
 /** The recipe as shipped, on localhost with Caddy's own authority in place of a public one. */
@@ -72,10 +72,10 @@ test('behind the Caddy recipe, a large stalling upload arrives and links are HTT
     ...Array(comments).fill(comment),
     picture.subarray(2),
   ]);
-  const upload = await beginUpload(
-    { ...server, ...owner, url, sessionId, tls },
-    { photo },
-  );
+  const upload = await startUpload({ ...owner, url, tls }, sessionId, {
+    photo,
+  });
+  await untilStaged(server);
   // Longer than the app itself waits for progress.
   await sleep(35_000);
   expect((await upload.finish()).status).toBe(201);

@@ -2,12 +2,13 @@ import { appendFile, cp, readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { apiClient } from '../support/apiClient';
-import { createSession, mediaFiles } from '../support/records';
+import { newFolder, newStorage, serveOn } from '../support/cleanedUp';
+import { expectOneLine } from '../support/expectOneLine';
+import { mediaFiles } from '../support/mediaFiles';
+import { createSession } from '../support/records';
 import { runCommand, startServerProcess } from '../support/serverProcess';
+import { expectSharedJob, makeSharedJob } from '../support/sharedJob';
 import { createTestStorage } from '../support/testStorage';
-import { newFolder, newStorage, serveOn } from './support/cleanedUp';
-import { expectOneLine } from './support/expectOneLine';
-import { expectSharedJob, makeSharedJob } from './support/sharedJob';
 
 let source, target, backup, owner, job, feed, newerTokens;
 let whileRunning, afterStopping;

@@ -5,13 +5,13 @@ import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 import { version } from '../../package.json';
 import { apiClient } from '../support/apiClient';
+import { newFolder, newStorage, serveOn } from '../support/cleanedUp';
+import { expectOneLine } from '../support/expectOneLine';
 import { freePort } from '../support/freePort';
 import { realisticJpeg } from '../support/jpegs';
+import { startUpload, untilStaged } from '../support/partialUpload';
 import { createSession } from '../support/records';
 import { builtCommand, runCommand } from '../support/serverProcess';
-import { newFolder, newStorage, serveOn } from './support/cleanedUp';
-import { expectOneLine } from './support/expectOneLine';
-import { beginUpload } from './support/slowUpload';
 
 test('--version and --help answer, and a mistyped command starts nothing', async () => {
   expect(await runCommand(['--version'], {})).toEqual({
@@ -98,10 +98,8 @@ test('SIGTERM refuses new callers and lets an upload finish', async () => {
   const owner = await server.signUp();
   const { id: sessionId } = await createSession(owner);
   const photo = await realisticJpeg(1, 1200, 900);
-  const upload = await beginUpload(
-    { ...server, ...owner, sessionId },
-    { photo },
-  );
+  const upload = await startUpload(owner, sessionId, { photo });
+  await untilStaged(server);
 
   const exited = server.kill('SIGTERM');
   await expect.poll(server.output).toContain('Stopping');

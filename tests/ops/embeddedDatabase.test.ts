@@ -2,16 +2,16 @@ import { existsSync } from 'node:fs';
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { PGlite } from '@electric-sql/pglite';
+import { MINUTE } from '@work-photos/shared/durations';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { createLog } from '../../backend/boot/log';
 import { openEmbedded } from '../../backend/db/embedded/openEmbedded';
-import { MINUTE } from '../../shared/durations';
 import { apiClient } from '../support/apiClient';
+import { newFolder, newStorage, serveOn } from '../support/cleanedUp';
+import { expectOneLine } from '../support/expectOneLine';
 import { createSession, sessionBody, tryUpload } from '../support/records';
 import { builtCommand, runCommand } from '../support/serverProcess';
-import { newFolder, newStorage, serveOn } from './support/cleanedUp';
-import { expectOneLine } from './support/expectOneLine';
-import { expectSharedJob, makeSharedJob } from './support/sharedJob';
+import { expectSharedJob, makeSharedJob } from '../support/sharedJob';
 
 const MEGABYTE = 1024 * 1024;
 
@@ -19,7 +19,7 @@ const watchedDisk = async () => {
   const [storage, folder] = [await newStorage(), await newFolder()];
   const DISK_LOG = join(folder, 'log');
   const FREE_BYTES_FILE = join(folder, 'free');
-  const watcher = new URL('support/watchDisk.mjs', import.meta.url).href;
+  const watcher = new URL('watchDisk.mjs', import.meta.url).href;
   const command = builtCommand('--import', watcher);
   const env = { ...storage.env, DISK_LOG, FREE_BYTES_FILE };
   return {

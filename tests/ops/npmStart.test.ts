@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
 import { version } from '../../package.json';
 import { checkout } from '../support/build';
+import { newStorage, serveOn } from '../support/cleanedUp';
 import { runCommand } from '../support/serverProcess';
-import { newStorage, serveOn } from './support/cleanedUp';
 
 const command = [
   'npm',

@@ -3,9 +3,9 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { brotliDecompressSync } from 'node:zlib';
 import { describe, expect, test } from 'vitest';
+import { newFolder, newStorage, serveOn } from '../support/cleanedUp';
 import { runCommand } from '../support/serverProcess';
-import { newFolder, newStorage, serveOn } from './support/cleanedUp';
-import { expectSharedJob } from './support/sharedJob';
+import { expectSharedJob } from '../support/sharedJob';
 
 // Each archive is what a release really wrote. Never write one again to make this pass.
 const releases = join(import.meta.dirname, 'releases');

@@ -6,10 +6,10 @@ import { fileURLToPath } from 'node:url';
 import type { BrowserContext, Page } from '@playwright/test';
 import { build } from 'vite';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { LAN_HOST, launchBrowser } from '../support/browser';
 import { tinyJpeg } from '../support/jpegs';
 import type * as Adapters from './contract/browserEntry';
 import { deviceContract } from './contract/deviceContract';
-import { LAN_HOST, launchBrowser } from './support/launchBrowser';
 
 declare const adapters: typeof Adapters;
 

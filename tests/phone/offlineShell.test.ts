@@ -1,10 +1,11 @@
 import type { Browser, Page } from '@playwright/test';
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { button } from '../e2e/app/actions';
+import { LAN_HOST, launchBrowser } from '../support/browser';
 import { build } from '../support/build';
 import { createSession, uploadPhoto } from '../support/records';
 import { startTestServer, type TestServer } from '../support/testServer';
 import { startThrottledProxy } from '../support/throttledProxy';
-import { LAN_HOST, launchBrowser } from './support/launchBrowser';
 
 let server: TestServer;
 let browser: Browser;
@@ -15,9 +16,6 @@ beforeAll(async () => {
 }, 600_000);
 
 afterAll(() => Promise.all([browser.close(), server.stop()]));
-
-const button = (page: Page, name: string) =>
-  page.getByRole('button', { name, exact: true });
 
 /** Signs in to an account with one session and photo, and opens that session. */
 const openSession = async (origin: string) => {

@@ -1,6 +1,7 @@
 import type { ApiClient } from './apiClient';
-import { createSession, seedPhotos, uploadPhoto, type Upload } from './records';
+import { created, createSession, uploadPhoto, type Upload } from './records';
 import { startSeededServer } from './seededServer';
+import { seedPhotos } from './seeding';
 
 /** By default a 7-day link to the whole session. */
 export const createLink = async (
@@ -9,9 +10,7 @@ export const createLink = async (
   fields: Record<string, unknown> = {},
 ) => {
   const wanted = { scope: 'session', sessionId, expiresInDays: 7, ...fields };
-  const { status, body } = await api.post('/links', wanted);
-  if (status !== 201) throw new Error(`${status}: ${JSON.stringify(body)}`);
-  return body;
+  return created(await api.post('/links', wanted));
 };
 
 /** A new session with these photos, and a link to it. */

@@ -1,19 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { readdir } from 'node:fs/promises';
-import { join, relative } from 'node:path';
-import { HOUR, SECOND, toIso } from '@work-photos/shared/durations';
-import { newSession } from '@work-photos/shared/schemas/session';
-import type { Services } from '../../backend/boot/services';
-import { writeAccount } from '../../backend/changes/writeAccount';
-import { photos } from '../../backend/db/models/photos';
-import { sessions } from '../../backend/db/models/sessions';
-import { acceptStagedPhoto } from '../../backend/media/acceptStagedPhoto';
-import { recordPhotoChange } from '../../backend/photos/recordPhotoChange';
-import { newSessionRow } from '../../backend/sessions/newSessionRow';
+import { SECOND, toIso } from '@work-photos/shared/durations';
 import type { ApiClient } from './apiClient';
 import { sha256, thumbnailOf, tinyJpeg } from './jpegs';
 
-const FIXED_DAY = Date.parse('2024-05-14T15:00:00Z');
+export const FIXED_DAY = Date.parse('2024-05-14T15:00:00Z');
 
 /** A time some seconds into a fixed day in the past, when sessions start by default. */
 export const at = (seconds: number) => toIso(FIXED_DAY + seconds * SECOND);
@@ -34,7 +24,11 @@ export const sessionBody = (fields: Record<string, unknown> = {}) => {
   };
 };
 
-const created = ({ status, body }: Awaited<ReturnType<ApiClient['get']>>) => {
+/** The body of a reply that must be 201. */
+export const created = ({
+  status,
+  body,
+}: Awaited<ReturnType<ApiClient['get']>>) => {
   if (status !== 201) throw new Error(`${status}: ${JSON.stringify(body)}`);
   return body;
 };
@@ -82,107 +76,13 @@ export const uploadPhoto = async (
   upload?: Upload,
 ) => created(await tryUpload(api, sessionId, upload));
 
-/** Every file under a data folder's `photos` and `staging`. */
-export const mediaFiles = async (dataDir: string): Promise<string[]> => {
-  const walk = async (folder: string): Promise<string[]> => {
-    const entries = await readdir(folder, { withFileTypes: true }).catch(
-      () => [],
-    );
-    const found = entries.map((entry) => {
-      const path = join(folder, entry.name);
-      return entry.isDirectory() ? walk(path) : [relative(dataDir, path)];
-    });
-    return (await Promise.all(found)).flat();
+/** An upload as the bytes and headers of its request. */
+export const encodeUpload = async (upload?: Upload) => {
+  const encoded = new Response(await uploadForm(upload));
+  const body = Buffer.from(await encoded.arrayBuffer());
+  const headers = {
+    'content-type': encoded.headers.get('content-type'),
+    'content-length': body.length,
   };
-  const folders = ['photos', 'staging'].map((name) => join(dataDir, name));
-  return (await Promise.all(folders.map(walk))).flat().sort();
-};
-
-const ROWS_A_WRITE = 250;
-
-const inWrites = async (
-  services: Services,
-  ownerId: string,
-  count: number,
-  write,
-) => {
-  for (let start = 0; start < count; start += ROWS_A_WRITE) {
-    const length = Math.min(ROWS_A_WRITE, count - start);
-    const indexes = Array.from({ length }, (_, offset) => start + offset);
-    await writeAccount(services, ownerId, (tx, revision) =>
-      write(tx, revision, indexes),
-    );
-  }
-};
-
-/** Writes ended sessions straight into the database, an hour apart and newest first. Gives their ids. */
-export const seedSessions = async (
-  services: Services,
-  ownerId: string,
-  count: number,
-  fieldsOf: (index: number) => Record<string, unknown> = () => ({}),
-) => {
-  const ids = Array.from({ length: count }, () => randomUUID());
-  const template = newSession.parse(sessionBody());
-  const rowOf = (index: number) => {
-    const startedAt = toIso(FIXED_DAY - (index + 1) * HOUR);
-    const address = `${index + 1} Mill Lane, Boulder`;
-    const fields = {
-      id: ids[index],
-      title: address,
-      address,
-      startedAt,
-      updatedAt: startedAt,
-      ...fieldsOf(index),
-    };
-    const row = newSessionRow(ownerId, { ...template, ...fields }, FIXED_DAY);
-    return { ...row, endedAt: row.startedAt };
-  };
-  await inWrites(services, ownerId, count, (tx, revision, indexes) =>
-    tx
-      .insert(sessions)
-      .values(indexes.map((index) => ({ ...rowOf(index), revision }))),
-  );
-  return ids;
-};
-
-/**
- * Writes photo rows straight into the database, and gives their ids in the order taken.
- * They share the files of a few pictures, so do not delete them one by one.
- */
-export const seedPhotos = async (
-  services: Services,
-  { id: sessionId, ownerId }: { id: string; ownerId: string },
-  count: number,
-  pictures?: Buffer[],
-) => {
-  const stored = [];
-  for (const picture of pictures ?? [await tinyJpeg()]) {
-    const staged = await services.media.stage();
-    await staged.write('original', picture);
-    await staged.write('thumbnail', await thumbnailOf(picture));
-    const measures = await acceptStagedPhoto(staged, sha256(picture));
-    await staged.store();
-    stored.push({
-      ...measures,
-      sha256: sha256(picture),
-      storageKey: staged.storageKey,
-    });
-  }
-  const ids = Array.from({ length: count }, () => randomUUID());
-  await inWrites(services, ownerId, count, async (tx, revision, indexes) => {
-    const rows = indexes.map((index) => ({
-      ...stored[index % stored.length],
-      id: ids[index],
-      sessionId,
-      ownerId,
-      takenAt: new Date(at(index)),
-      caption: '',
-      captionUpdatedAt: new Date(at(index)),
-      revision,
-    }));
-    await tx.insert(photos).values(rows);
-    await recordPhotoChange(tx, sessionId, revision, rows.length);
-  });
-  return ids;
+  return { body, headers };
 };

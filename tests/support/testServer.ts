@@ -1,6 +1,6 @@
 import { PassThrough } from 'node:stream';
 import { createLog } from '../../backend/boot/log';
-import { startServer } from '../../backend/boot/startServer';
+import { startServer, type StandIns } from '../../backend/boot/startServer';
 import { readSettings } from '../../backend/config/settings';
 import type { MediaStore } from '../../backend/media/mediaStore';
 import { apiClient, signIn, signUp } from './apiClient';
@@ -14,6 +14,18 @@ interface TestServerOptions {
   env?: Record<string, string>;
 }
 
+/** The real server on a free loopback port, on storage that the caller keeps. */
+export const startInProcess = async (
+  env: Record<string, string>,
+  standIns?: StandIns,
+) => {
+  const server = await startServer(
+    readSettings({ PORT: '0', HOST: '127.0.0.1', ...env }),
+    standIns,
+  );
+  return { ...server, url: `http://127.0.0.1:${server.port}` };
+};
+
 /** The real server in this process, on an in-memory database or a new one at TEST_DATABASE_URL. */
 export const startTestServer = async ({
   env,
@@ -25,11 +37,10 @@ export const startTestServer = async ({
     logged.push(line);
     if (/^\S+ error:/.test(line)) process.stderr.write(line);
   });
-  const server = await startServer(
-    readSettings({ PORT: '0', HOST: '127.0.0.1', ...storage.env, ...env }),
+  const { url, ...server } = await startInProcess(
+    { ...storage.env, ...env },
     { ...standIns, inMemory: true, log: createLog(logStream) },
   );
-  const url = `http://127.0.0.1:${server.port}`;
   return {
     url,
     port: server.port,

@@ -31,5 +31,3 @@ export const createTestStorage = async (
     },
   };
 };
-
-export type TestStorage = Awaited<ReturnType<typeof createTestStorage>>;

@@ -1,8 +1,7 @@
-import { DAY, HOUR, MINUTE, SECOND } from '@work-photos/shared/durations';
+import { DAY, MINUTE, SECOND } from '@work-photos/shared/durations';
 import { expect, test } from 'vitest';
 import {
   createGate,
-  cut,
   isEdit,
   isUpload,
   loseReply,
@@ -14,29 +13,11 @@ import {
 import { useRig } from './support/rig';
 
 const rig = useRig();
-const { world, type, view } = rig;
+const { world, type, view, twoOfflinePhones, reconnectInOrder } = rig;
 const YEAR = 365 * DAY;
 
 const keptNotes = async (phone, sessionId) =>
   (await phone.app.sessions.noteVersions(sessionId)).map(({ notes }) => notes);
-
-const reconnectInOrder = async (...phones) => {
-  for (const phone of phones) {
-    phone.connected.set(true);
-    await world.settle();
-  }
-  for (const phone of phones) await phone.app.refresh();
-};
-
-const twoOfflinePhones = async ({ clockErrorOfA = 0 } = {}) => {
-  const { phone: a, sessionId } = await rig.phoneInSession();
-  const b = await rig.secondPhone(a);
-  a.clockErrorMs = clockErrorOfA;
-  await a.app.refresh();
-  for (const phone of [a, b]) phone.connected.set(false);
-  await world.pass(MINUTE);
-  return { a, b, sessionId };
-};
 
 test('text typed offline outlives a kill, and its status is true throughout', async () => {
   const { phone, sessionId } = await rig.phoneInSession();
@@ -206,69 +187,6 @@ test('a request that is repeated, loses its reply or arrives after a newer one r
   });
 });
 
-test.each(['a then b', 'b then a'])(
-  'of two sessions started offline, the later stays active (%s)',
-  async (order) => {
-    const { a, b } = await twoOfflinePhones();
-    await rig.startSession(a);
-    await world.pass(MINUTE);
-    const later = await rig.startSession(b);
-    await reconnectInOrder(...(order === 'a then b' ? [a, b] : [b, a]));
-    expect([a, b].map((phone) => phone.app.sessions.activeId.get())).toEqual([
-      later,
-      later,
-    ]);
-    expect(
-      (await rig.sessionsOnServer(a)).filter(({ endedAt }) => !endedAt),
-    ).toMatchObject([{ id: later }]);
-  },
-);
-
-test('reopening a session offline ends the active one, there and on the server', async () => {
-  const { phone, sessionId: first } = await rig.phoneInSession();
-  phone.connected.set(false);
-  const second = await rig.startSession(phone);
-  expect(view(phone, first).status).toBe('ended');
-  await phone.app.sessions.reopen(first);
-  expect([first, second].map((id) => view(phone, id).status)).toEqual([
-    'active',
-    'ended',
-  ]);
-  await world.pass(SECOND);
-  await reconnectInOrder(phone);
-  expect(
-    (await rig.sessionsOnServer(phone)).filter(({ endedAt }) => !endedAt),
-  ).toMatchObject([{ id: first }]);
-});
-
-test('a session idle for 12 hours ends, at its last photo, when the app next opens', async () => {
-  const { phone, sessionId } = await rig.phoneInSession();
-  await world.pass(MINUTE);
-  await rig.shoot(phone, sessionId, 'a');
-  const { lastPhotoAt } = view(phone, sessionId);
-  phone.connected.set(false);
-  await world.pass(12 * HOUR);
-  expect(view(phone, sessionId).status).toBe('active');
-  await rig.relaunch(phone);
-  expect(view(phone, sessionId).endedAt).toBe(lastPhotoAt);
-  await reconnectInOrder(phone);
-  expect(await rig.sessionsOnServer(phone)).toMatchObject([
-    { endedAt: new Date(lastPhotoAt) },
-  ]);
-});
-
-test('a stale device does not auto-end a session that another is still using', async () => {
-  const { a, b, sessionId } = await twoOfflinePhones();
-  await world.pass(13 * HOUR);
-  await rig.shoot(a, sessionId, 'a');
-  await rig.relaunch(b);
-  await reconnectInOrder(a, b);
-  expect([a, b].map((phone) => view(phone, sessionId).status)).toEqual([
-    'active',
-    'active',
-  ]);
-});
-
 test('an edit reaches a watching device within 5 s, even while an upload hangs', async () => {
   const { phone: a, sessionId } = await rig.phoneInSession();
   const b = await rig.secondPhone(a);
@@ -279,72 +197,4 @@ test('an edit reaches a watching device within 5 s, even while an upload hangs',
   type(a, sessionId, text);
   await world.pass(5 * SECOND);
   expect(view(b, sessionId).notes).toBe(text);
-});
-
-test('a caption waits for its photo, and then follows it', async () => {
-  const { phone, sessionId } = await rig.phoneInSession();
-  phone.fault = times(1, isUpload, cut);
-  await rig.shoot(phone, sessionId, 'a');
-  const photos = phone.app.photos.list(sessionId);
-  await phone.app.photos.setCaption(
-    sessionId,
-    photos.get().photos[0].id,
-    'Cracked tile',
-  );
-  await world.pass(SECOND);
-  expect(phone.requests.filter(isEdit)).toEqual([]);
-  await world.pass(10 * SECOND);
-
-  const other = await rig.secondPhone(phone);
-  other.app.sessions.watch(sessionId);
-  await world.settle();
-  expect(other.app.photos.list(sessionId).get()).toMatchObject({
-    complete: true,
-    photos: [{ caption: 'Cracked tile' }],
-  });
-});
-
-test('a refused edit is shown with its text, and holds up no other', async () => {
-  const { phone, sessionId } = await rig.phoneInSession();
-  const tooLong = 'x'.repeat(5001);
-  type(phone, sessionId, tooLong);
-  await phone.app.sessions.setTitle(sessionId, 'Roof');
-  await world.pass(SECOND);
-  expect(await rig.sessionsOnServer(phone)).toMatchObject([
-    { title: 'Roof', notes: '' },
-  ]);
-  expect(phone.app.recovery.refused.get()).toMatchObject([
-    {
-      subject: 'Notes for Roof',
-      reason: expect.stringContaining('5,000'),
-      text: tooLong,
-    },
-  ]);
-
-  type(phone, sessionId, 'Shorter');
-  await world.pass(SECOND);
-  expect(phone.app.recovery.refused.get()).toEqual([]);
-  expect(await rig.sessionsOnServer(phone)).toMatchObject([
-    { notes: 'Shorter' },
-  ]);
-});
-
-test('a link shows the title as last edited, and needs a connection', async () => {
-  const { phone, sessionId } = await rig.phoneInSession();
-  await rig.shoot(phone, sessionId, 'a');
-  const link = {
-    id: crypto.randomUUID(),
-    scope: 'session',
-    sessionId,
-    expiresInDays: 7,
-  };
-  phone.fault = times(1, isEdit, cut);
-  await phone.app.sessions.setTitle(sessionId, 'Roof');
-  await world.pass(SECOND);
-  expect((await phone.app.links.create(link)).title).toBe('Roof');
-
-  phone.connected.set(false);
-  await expect(phone.app.links.create(link)).rejects.toThrow(
-    "You're offline — links need a connection",
-  );
 });

@@ -18,7 +18,7 @@ import {
   takePhotos,
   tiles,
 } from './actions';
-import { expect, SITE, test } from './appTest';
+import { expect, expectOnServer, SITE, test } from './appTest';
 import { storedPhotoFiles } from './storedPhotoFiles';
 
 test('1. Empty start', async ({ page, account }) => {
@@ -38,16 +38,16 @@ test('2. Auto location', async ({ page, account }) => {
   await expect(
     page.getByRole('heading', { name: '4 Pearl Street' }),
   ).toBeVisible();
-  await expect
-    .poll(async () => (await account.get('/sessions')).body.sessions)
-    .toMatchObject([
+  await expectOnServer(account, '/sessions').toMatchObject({
+    sessions: [
       {
         address: '4 Pearl Street, Boulder',
         locationSource: 'manual',
         lat: 40.015,
         lng: -105.27,
       },
-    ]);
+    ],
+  });
 });
 
 test('3. Denied location', async ({ page, account }) => {

@@ -1,4 +1,5 @@
 import {
+  addPhotos,
   button,
   card,
   field,
@@ -9,7 +10,6 @@ import {
   shown,
   signIn,
   tab,
-  takePhotos,
 } from './actions';
 import { expect, SITE, test } from './appTest';
 
@@ -40,9 +40,7 @@ test('signing out with unsent work asks first, and the work is sent at the next 
   guard.allow(offlineErrors);
   await visitSession(page);
   await goOffline(page);
-  await button(page, 'Add photos').click();
-  await takePhotos(page, 1);
-  await button(page, 'Done').click();
+  await addPhotos(page, 1);
   await button(page, 'Back').click();
   await tab(page, 'Settings').click();
   await button(page, 'Sign out').click();

@@ -64,6 +64,17 @@ export const takePhotos = async (
   }
 };
 
+/** From Session detail, through the camera and back. */
+export const addPhotos = async (
+  page: Page,
+  count: number,
+  alreadyTaken = 0,
+) => {
+  await button(page, 'Add photos').click();
+  await takePhotos(page, count, alreadyTaken);
+  await button(page, 'Done').click();
+};
+
 export const openSession = async (page: Page, title: string) => {
   await card(page, title).click();
   await expect(field(page, 'Notes')).toBeVisible();

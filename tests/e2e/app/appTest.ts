@@ -33,3 +33,7 @@ export const test = base.extend<AppFixtures>({
       return page;
     }),
 });
+
+/** Polls what the server holds at a path. */
+export const expectOnServer = (account: Account, path: string) =>
+  base.expect.poll(async () => (await account.get(path)).body);

@@ -1,5 +1,6 @@
-import { createSession, seedPhotos } from '../../support/records';
+import { createSession } from '../../support/records';
 import { startSeededServer } from '../../support/seededServer';
+import { seedPhotos } from '../../support/seeding';
 import {
   button,
   field,
@@ -9,7 +10,7 @@ import {
   takePhotos,
   tiles,
 } from './actions';
-import { expect, SITE, test } from './appTest';
+import { expect, expectOnServer, SITE, test } from './appTest';
 
 test('a burst of taps and an instant Done keep every shot', async ({
   page,
@@ -124,10 +125,7 @@ test('an open camera keeps its session when another device starts one', async ({
   );
   await takePhotos(page, 1);
   await expect(page.getByRole('heading', { name: SITE })).toBeVisible();
-  await expect
-    .poll(
-      async () =>
-        (await account.get(`/sessions/${session.id}`)).body.photoCount,
-    )
-    .toBe(1);
+  await expectOnServer(account, `/sessions/${session.id}`).toMatchObject({
+    photoCount: 1,
+  });
 });

@@ -1,6 +1,7 @@
 import type { Locator } from '@playwright/test';
-import { createSession, seedPhotos, seedSessions } from '../../support/records';
+import { createSession } from '../../support/records';
 import { startSeededServer } from '../../support/seededServer';
+import { seedPhotos, seedSessions } from '../../support/seeding';
 import {
   button,
   card,

@@ -8,7 +8,7 @@ import {
   openSession,
   shown,
 } from './actions';
-import { expect, SITE, test } from './appTest';
+import { expect, expectOnServer, SITE, test } from './appTest';
 import { holdRequests, sessionUrl } from './holdRequests';
 
 const notesOnServer = (account: Account, { id }: { id: string }) =>
@@ -52,15 +52,13 @@ test('leaving at once keeps every character of notes, title and address', async 
   await field(page, 'Title').fill('');
   await field(page, 'Title').pressSequentially('Roof survey');
   await page.reload();
-  await expect
-    .poll(async () => (await account.get(`/sessions/${session.id}`)).body)
-    .toMatchObject({
-      notes: 'Left in a hurry',
-      title: 'Roof survey',
-      address: '14 Mill Lane',
-      locationSource: 'manual',
-      lat: 40.015,
-    });
+  await expectOnServer(account, `/sessions/${session.id}`).toMatchObject({
+    notes: 'Left in a hurry',
+    title: 'Roof survey',
+    address: '14 Mill Lane',
+    locationSource: 'manual',
+    lat: 40.015,
+  });
 });
 
 test('a slow reply neither moves the cursor nor replaces typing', async ({

@@ -12,7 +12,7 @@ import {
   takePhotos,
   tiles,
 } from './actions';
-import { expect, test } from './appTest';
+import { expect, expectOnServer, test } from './appTest';
 
 test('the viewer swipes, zooms, captions and deletes', async ({
   page,
@@ -43,15 +43,14 @@ test('the viewer swipes, zooms, captions and deletes', async ({
   await button(page, 'Delete 1 photo').click();
   await expect(shown(page, '2 of 2')).toBeVisible();
   await expect(field(page, 'Caption')).toHaveValue('Cracked tile');
-  await expect
-    .poll(
-      async () =>
-        (await account.get(`/sessions/${session.id}/photos`)).body.photos,
-    )
-    .toMatchObject([
-      { id: photos[0].id },
-      { id: photos[1].id, caption: 'Cracked tile' },
-    ]);
+  await expectOnServer(account, `/sessions/${session.id}/photos`).toMatchObject(
+    {
+      photos: [
+        { id: photos[0].id },
+        { id: photos[1].id, caption: 'Cracked tile' },
+      ],
+    },
+  );
 });
 
 test('a pending photo shows in the viewer after an offline reload', async ({
@@ -101,12 +100,9 @@ test('a selection is saved, shared and deleted', async ({
   await button(page, 'Delete').click();
   await button(page, 'Delete 2 photos').click();
   await expect(tiles(page)).toHaveCount(1);
-  await expect
-    .poll(
-      async () =>
-        (await account.get(`/sessions/${session.id}/photos`)).body.photos,
-    )
-    .toMatchObject([{ id: second.id }]);
+  await expectOnServer(account, `/sessions/${session.id}/photos`).toMatchObject(
+    { photos: [{ id: second.id }] },
+  );
 });
 
 test('Add photos reopens an ended session', async ({

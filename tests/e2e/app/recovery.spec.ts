@@ -1,4 +1,5 @@
 import {
+  addPhotos,
   button,
   field,
   fillAccount,
@@ -6,17 +7,14 @@ import {
   goOnline,
   offlineErrors,
   shown,
-  takePhotos,
 } from './actions';
-import { expect, test } from './appTest';
+import { expect, expectOnServer, test } from './appTest';
 import { storedPhotoFiles } from './storedPhotoFiles';
 
 const workOffline = async (page) => {
   await goOffline(page);
   await field(page, 'Notes').fill('Unsent notes');
-  await button(page, 'Add photos').click();
-  await takePhotos(page, 1);
-  await button(page, 'Done').click();
+  await addPhotos(page, 1);
   await button(page, 'Back').click();
 };
 
@@ -58,7 +56,8 @@ test('a forced sign-out says so, and unsent work goes up at the next sign-in', a
 
   await fillAccount(page, account.email);
   await button(page, 'Sign in').click();
-  await expect
-    .poll(async () => (await account.get(`/sessions/${session.id}`)).body)
-    .toMatchObject({ notes: 'Unsent notes', photoCount: 1 });
+  await expectOnServer(account, `/sessions/${session.id}`).toMatchObject({
+    notes: 'Unsent notes',
+    photoCount: 1,
+  });
 });

@@ -1,5 +1,6 @@
 import { uploadPhoto } from '../../support/records';
 import {
+  addPhotos,
   button,
   field,
   goOffline,
@@ -7,7 +8,6 @@ import {
   linkInSheet,
   offlineErrors,
   shown,
-  takePhotos,
 } from './actions';
 import { expect, test } from './appTest';
 import { holdRequests, uploadUrl } from './holdRequests';
@@ -59,9 +59,7 @@ test('pending photos are left out, or waited for', async ({
   await uploadPhoto(account, session.id);
   await visitSession(page);
   const uploads = await holdRequests(page, 'POST', uploadUrl);
-  await button(page, 'Add photos').click();
-  await takePhotos(page, 2, 1);
-  await button(page, 'Done').click();
+  await addPhotos(page, 2, 1);
   await expect(
     shown(page, 'Uploading 2 photos. Keep the app open'),
   ).toBeVisible();

@@ -7,7 +7,7 @@ import {
   openSession,
   shown,
 } from './actions';
-import { expect, SITE, test } from './appTest';
+import { expect, expectOnServer, SITE, test } from './appTest';
 
 test('odd text reaches an open second device unchanged', async ({
   page,
@@ -97,9 +97,9 @@ test('text being typed when the session is deleted elsewhere is offered back', a
   ).toBeVisible();
   await button(page, 'Move to a new session').click();
   await expect(field(page, 'Notes')).toHaveValue('Meter reads 4471');
-  await expect
-    .poll(async () => (await account.get('/sessions')).body.sessions)
-    .toMatchObject([{ notes: 'Meter reads 4471' }]);
+  await expectOnServer(account, '/sessions').toMatchObject({
+    sessions: [{ notes: 'Meter reads 4471' }],
+  });
 });
 
 test('a second tab takes over, and the first can take it back', async ({

@@ -1,4 +1,5 @@
 import {
+  addPhotos,
   button,
   goOffline,
   goOnline,
@@ -20,9 +21,7 @@ test('an upload that a proxy refuses names its cause, and Retry sends it', async
   await page.route(uploadUrl, (route) =>
     route.fulfill({ status: 413, body: 'Too large' }),
   );
-  await button(page, 'Add photos').click();
-  await takePhotos(page, 2);
-  await button(page, 'Done').click();
+  await addPhotos(page, 2);
   await expect(shown(page, /^2 (waiting|failed): .*large/)).toBeVisible();
   await page.unrouteAll();
   await button(page, 'Retry all').click();
@@ -39,9 +38,7 @@ test('photos for a session deleted elsewhere can be moved to a new one', async (
   guard.allow(offlineErrors, /status of (404|410)/);
   await visitSession(page);
   await goOffline(page);
-  await button(page, 'Add photos').click();
-  await takePhotos(page, 2);
-  await button(page, 'Done').click();
+  await addPhotos(page, 2);
   await button(page, 'Back').click();
   await account.delete(`/sessions/${session.id}`);
   await goOnline(page);

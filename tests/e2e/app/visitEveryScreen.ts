@@ -18,7 +18,7 @@ import {
   tiles,
 } from './actions';
 
-export const LONG_TITLE =
+const LONG_TITLE =
   'Rear extension and full rewire at the Old Schoolhouse, Llanfairpwllgwyngyllgogerychwyrndrobwll, second visit';
 
 /** Goes through each screen and sheet of the app, and calls `look` at each. The account must be new. */

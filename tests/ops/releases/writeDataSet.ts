@@ -6,8 +6,8 @@ import { brotliCompressSync, constants } from 'node:zlib';
 import { version } from '../../../package.json';
 import { at, createSession } from '../../support/records';
 import { runCommand, startServerProcess } from '../../support/serverProcess';
+import { lastingLink, makeSharedJob } from '../../support/sharedJob';
 import { createTestStorage } from '../../support/testStorage';
-import { makeSharedJob, lastingLink } from '../support/sharedJob';
 
 const { dataDir: folder, remove } = await createTestStorage('');
 const env = { DATA_DIR: join(folder, 'data') };

@@ -1,5 +1,6 @@
-import { eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
+import { MINUTE } from '@work-photos/shared/durations';
+import { eq } from 'drizzle-orm';
 import { afterAll, afterEach, beforeAll } from 'vitest';
 import { photos } from '../../../backend/db/models/photos';
 import { sessions } from '../../../backend/db/models/sessions';
@@ -79,6 +80,24 @@ export const useRig = () => {
     async phoneInSession() {
       const phone = await rig.signedUpPhone();
       return { phone, sessionId: await rig.startSession(phone) };
+    },
+
+    async reconnectInOrder(...phones) {
+      for (const phone of phones) {
+        phone.connected.set(true);
+        await world.settle();
+      }
+      for (const phone of phones) await phone.app.refresh();
+    },
+
+    async twoOfflinePhones({ clockErrorOfA = 0 } = {}) {
+      const { phone: a, sessionId } = await rig.phoneInSession();
+      const b = await rig.secondPhone(a);
+      a.clockErrorMs = clockErrorOfA;
+      await a.app.refresh();
+      for (const phone of [a, b]) phone.connected.set(false);
+      await world.pass(MINUTE);
+      return { a, b, sessionId };
     },
 
     async shoot(phone, sessionId, ...names) {
