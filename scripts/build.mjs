@@ -1,4 +1,4 @@
-// Builds what changed into dist/: node scripts/build.mjs [backend] [frontend] [app]
+// Builds what changed into dist/: node scripts/build.mjs [frontend] [database] [backend] [app]
 import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import { join } from 'node:path';
@@ -7,7 +7,7 @@ import { builders } from './builders.mjs';
 import { root } from './run.mjs';
 
 const notSource = /^(node_modules|dist|android|ios|expo-env\.d\.ts|\..*)$/;
-const commonSources = ['shared', 'package-lock.json', 'scripts/builders.mjs'];
+const commonSources = ['package-lock.json', 'scripts/builders.mjs'];
 
 const filesIn = (path) =>
   fs.statSync(path).isDirectory()

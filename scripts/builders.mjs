@@ -1,6 +1,7 @@
 import fs from 'node:fs';
 import { join } from 'node:path';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
+import { PGlite } from '@electric-sql/pglite';
 import { build as bundle } from 'esbuild';
 import { root, run, toStandardError } from './run.mjs';
 
@@ -24,6 +25,14 @@ const buildBackend = async (output) => {
   fs.cpSync('backend/db/migrations', join(output, 'migrations'), {
     recursive: true,
   });
+};
+
+const buildDatabase = async (output) => {
+  const database = await PGlite.create();
+  const archive = await database.dumpDataDir('gzip');
+  await database.close();
+  fs.mkdirSync(output);
+  await fs.promises.writeFile(join(output, 'empty.tar.gz'), archive.stream());
 };
 
 const buildFrontend = (output) =>
@@ -54,17 +63,18 @@ const buildApp = (output) => {
 export const builders = {
   frontend: {
     label: 'the share page',
-    sources: ['frontend'],
+    sources: ['frontend', 'shared'],
     build: buildFrontend,
   },
+  database: { label: 'an empty database', sources: [], build: buildDatabase },
   backend: {
     label: 'the server',
-    sources: ['backend', 'frontend', 'package.json'],
+    sources: ['backend', 'frontend', 'shared', 'package.json'],
     build: buildBackend,
   },
   app: {
     label: 'the browser app (about a minute)',
-    sources: ['app'],
+    sources: ['app', 'shared'],
     build: buildApp,
   },
 };

@@ -1,5 +1,4 @@
 import { eq } from 'drizzle-orm';
-import { createTransport } from 'nodemailer';
 import type { Services } from '../boot/services';
 import { users } from '../db/models/users';
 import { resetPath } from './passwordReset';
@@ -10,6 +9,7 @@ export const mailResetLink = async (
   email: string,
 ) => {
   if (!(await db.$count(users, eq(users.email, email)))) return;
+  const { createTransport } = await import('nodemailer');
   await createTransport(settings.smtpUrl).sendMail({
     from: settings.mailFrom,
     to: { name: '', address: email },

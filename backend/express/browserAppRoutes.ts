@@ -1,10 +1,8 @@
-import { fileURLToPath } from 'node:url';
+import { join } from 'node:path';
 import { Router } from 'express';
 import serveCompressed from 'express-static-gzip';
 import helmet from 'helmet';
-
-/** The same two folders up from this source file and from the bundle. */
-const appFolder = fileURLToPath(new URL('../../dist/app', import.meta.url));
+import { builtFolder } from '../config/builtFolder';
 
 const hashedName = /[.-][0-9a-f]{32}[.@]/;
 
@@ -28,7 +26,7 @@ const securityHeaders = helmet({
 });
 
 export const browserAppRoutes = () => {
-  const files = serveCompressed(appFolder, {
+  const files = serveCompressed(join(builtFolder, 'app'), {
     enableBrotli: true,
     orderPreference: ['br'],
     serveStatic: {

@@ -55,10 +55,8 @@ export const receiveUpload = async (
     storage: {
       _handleFile(_request, { fieldname, stream }, done) {
         received.add(fieldname);
-        // Destroying the stream on a full disk would make multer report a broken form.
-        const content = stream.iterator({ destroyOnReturn: false });
         staged
-          .write(fieldname === 'photo' ? 'original' : 'thumbnail', content)
+          .write(fieldname === 'photo' ? 'original' : 'thumbnail', stream)
           .then(() => done(null, {}), done);
       },
       // The caller discards everything staged at once.

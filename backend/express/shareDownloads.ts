@@ -8,7 +8,6 @@ import { archiveName } from '../links/fileNames';
 import { findLiveLink } from '../links/findLiveLink';
 import { issueLinkPass, linkIdOfPass } from '../links/linkPass';
 import { listLinkFiles } from '../links/listLinkFiles';
-import { planArchive } from '../links/planArchive';
 import { sharedPhotoFinder } from '../links/sharedPhotoFinder';
 import { TOKEN_PATTERN } from '../links/token';
 import { sendPhoto } from '../media/sendPhoto';
@@ -69,6 +68,8 @@ export const shareDownloads = (services: Services) => {
     .get(underLink('download'), async (request, response) => {
       const link = await linkOf(request);
       const files = await listLinkFiles(db, link);
+      // Loaded late, like the mailer: what is loaded slows every garbage collection.
+      const { planArchive } = await import('../links/planArchive');
       const archive = await planArchive(files, link.timeZone);
       response.set({
         ...privateHeaders,

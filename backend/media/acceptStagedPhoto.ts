@@ -6,25 +6,35 @@ import { acceptJpeg } from './acceptJpeg';
 import type { StagedPhoto } from './mediaStore';
 import { inCheckSlot } from './pixelWork';
 
-/** Checks an upload's two files, leaves them staged as they will be stored, and measures the photo. */
-export const acceptStagedPhoto = (staged: StagedPhoto, sha256: string) =>
-  inCheckSlot(async () => {
-    const [sentPhoto, sentThumbnail] = await Promise.all([
-      staged.read('original'),
-      staged.read('thumbnail'),
-    ]);
-    if (sentThumbnail.length > limits.thumbnailBytes)
-      throw new Refusal('too_large', 'A thumbnail can be at most 1 MB');
-    if (createHash('sha256').update(sentPhoto).digest('hex') !== sha256)
+const acceptPhoto = (staged: StagedPhoto, sha256: string) =>
+  staged.borrow('original', async (sent) => {
+    if (createHash('sha256').update(sent).digest('hex') !== sha256)
       throw new Refusal(
         'damaged_photo',
         'The photo arrived damaged: its checksum does not match',
       );
-
-    const { content, width, height } = await acceptJpeg(sentPhoto, 'photo');
-    const thumbnail = await acceptJpeg(sentThumbnail, 'thumbnail');
-    if (content !== sentPhoto) await staged.write('original', content);
-    if (thumbnail.content !== sentThumbnail)
-      await staged.write('thumbnail', thumbnail.content);
+    const { content, width, height } = await acceptJpeg(sent, 'photo');
+    if (content !== sent) await staged.write('original', content);
     return { width, height, bytes: content.length, crc32: crc32(content) };
+  });
+
+const acceptThumbnail = (staged: StagedPhoto) =>
+  staged.borrow('thumbnail', async (sent) => {
+    if (sent.length > limits.thumbnailBytes)
+      throw new Refusal('too_large', 'A thumbnail can be at most 1 MB');
+    const { content } = await acceptJpeg(sent, 'thumbnail');
+    if (content !== sent) await staged.write('thumbnail', content);
+  });
+
+/** Checks an upload's two files, leaves them staged as they will be stored, and measures the photo. */
+export const acceptStagedPhoto = (staged: StagedPhoto, sha256: string) =>
+  inCheckSlot(async () => {
+    // A refusal waits for both, so that neither writes to a folder that is being discarded.
+    const [photo, thumbnail] = await Promise.allSettled([
+      acceptPhoto(staged, sha256),
+      acceptThumbnail(staged),
+    ]);
+    if (photo.status === 'rejected') throw photo.reason;
+    if (thumbnail.status === 'rejected') throw thumbnail.reason;
+    return photo.value;
   });

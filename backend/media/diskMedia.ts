@@ -6,6 +6,7 @@ import { pipeline } from 'node:stream/promises';
 import { Refusal } from '@work-photos/shared/errors';
 import type { PhotoSize } from '@work-photos/shared/protocol';
 import pLimit from 'p-limit';
+import { borrowContent } from '../disk/borrowContent';
 import { flushFolder } from '../disk/flush';
 import { freeBytes } from '../disk/freeBytes';
 import { unlessMissing } from '../disk/unlessMissing';
@@ -45,31 +46,38 @@ export const openDiskMedia = (
   const pathOf = (key: string, size: PhotoSize) => fileIn(folderOf(key), size);
   const durableShards = new Set<string>();
 
-  const makeShard = async (shard: string) => {
+  const moveIntoPlace = async (folder: string, target: string) => {
+    const shard = dirname(target);
     const made = await mkdir(shard, { recursive: true });
-    if (!made && durableShards.has(shard)) return;
-    await Promise.all([photos, dataDir].map(flushFolder));
+    const isNew = made || !durableShards.has(shard);
+    await rename(folder, target);
+    const changed = [target, shard, ...(isNew ? [photos, dataDir] : [])];
+    await Promise.all(changed.map(flushFolder));
     durableShards.add(shard);
   };
 
-  const moveIntoPlace = async (folder: string, target: string) => {
-    await Promise.all([flushFolder(folder), makeShard(dirname(target))]);
-    await rename(folder, target);
-    await flushFolder(dirname(target));
+  const makeRoom = async (folder: string) => {
+    if ((await freeBytes(dataDir)) < freeSpaceFloor)
+      throw new Refusal('disk_full');
+    await mkdir(folder, { recursive: true });
   };
 
   const stage = async (): Promise<StagedPhoto> => {
-    if ((await freeBytes(dataDir)) < freeSpaceFloor)
-      throw new Refusal('disk_full');
     const storageKey = randomUUID();
     const folder = join(staging, storageKey);
-    await mkdir(folder, { recursive: true });
+    await makeRoom(folder);
+    let stored = false;
     return {
       storageKey,
       write: (size, content) => writeDurably(fileIn(folder, size), content),
-      read: (size) => readFile(fileIn(folder, size)),
-      store: () => moveIntoPlace(folder, folderOf(storageKey)),
-      discard: () => removeTree(folder),
+      borrow: (size, use) => borrowContent(fileIn(folder, size), use),
+      async store() {
+        await moveIntoPlace(folder, folderOf(storageKey));
+        stored = true;
+      },
+      async discard() {
+        if (!stored) await removeTree(folder);
+      },
     };
   };
 
@@ -88,13 +96,14 @@ export const openDiskMedia = (
       }),
 
     async addPreview(key, content) {
-      const draft = await stage();
+      await makeRoom(staging);
+      const draft = join(staging, `${randomUUID()}.jpg`);
       try {
-        await draft.write('preview', content);
-        const written = fileIn(join(staging, draft.storageKey), 'preview');
-        await rename(written, pathOf(key, 'preview')).catch(unlessMissing);
-      } finally {
-        await draft.discard();
+        await writeDurably(draft, content);
+        await rename(draft, pathOf(key, 'preview'));
+      } catch (error) {
+        await removeTree(draft);
+        throw error;
       }
     },
 

@@ -8,7 +8,7 @@ export interface ByteRange {
   end: number;
 }
 
-export type FileContent = Buffer | AsyncIterable<Buffer>;
+export type FileContent = Buffer | Readable;
 
 /** One upload's files, which nothing serves until `store`. */
 export interface StagedPhoto {
@@ -16,7 +16,11 @@ export interface StagedPhoto {
   readonly storageKey: string;
   /** Replaces that size, and resolves once it would survive a power cut. */
   write(size: PhotoSize, content: FileContent): Promise<void>;
-  read(size: PhotoSize): Promise<Buffer>;
+  /** The content is good only until `use` settles. */
+  borrow<Result>(
+    size: PhotoSize,
+    use: (content: Buffer) => Promise<Result>,
+  ): Promise<Result>;
   store(): Promise<void>;
   /** Does nothing after `store`. */
   discard(): Promise<void>;
@@ -33,7 +37,7 @@ export interface MediaStore {
   sourceOf(storageKey: string, size: PhotoSize): JpegSource;
   /** Fails as a stream when there is no such file. */
   stream(storageKey: string, size: PhotoSize, range?: ByteRange): Readable;
-  /** Keeps nothing if the photo was removed meanwhile. */
+  /** Fails, and keeps nothing, if the photo was removed meanwhile. */
   addPreview(storageKey: string, content: Buffer): Promise<void>;
   /** Removes every size. Keys that are already gone are fine. */
   remove(storageKeys: string[]): Promise<void>;

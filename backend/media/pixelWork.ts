@@ -6,10 +6,10 @@ import sharp, { type SharpOptions } from 'sharp';
 sharp.cache(false);
 
 /** An upload is read into memory only inside one of these slots, however many wait. */
-export const inCheckSlot = pLimit(3);
+export const inCheckSlot = pLimit(2);
 
-/** A preview, a turn or a progressive picture takes some 75 MB at 12 megapixels, so these set the server's peak. */
-export const inWholeFrameSlot = pLimit(3);
+/** A preview, a turn or a progressive picture takes 20 to 75 MB at 12 megapixels, so these set the server's peak. */
+export const inWholeFrameSlot = pLimit(4);
 
 /** A file's path or its content. */
 export type JpegSource = string | Buffer;

@@ -17,7 +17,7 @@ const makePreview = async (media: MediaStore, storageKey: string) => {
       throw error;
     }
   });
-  // A disk that is full must not stop a photo from being seen.
+  // A preview that cannot be kept, as on a full disk, must not stop a photo from being seen.
   if (preview) await media.addPreview(storageKey, preview).catch(() => {});
   return preview;
 };

@@ -5,8 +5,9 @@ import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 import { startServer } from '../../backend/boot/startServer';
 import { readSettings } from '../../backend/config/settings';
-import { createMemoryMedia } from '../../backend/media/memoryMedia';
 import { apiClient } from '../support/apiClient';
+import { createMemoryDatabase } from '../support/memoryDatabase';
+import { createMemoryMedia } from '../support/memoryMedia';
 import { addSampleSessions } from './sampleSessions';
 
 const { values: options } = parseArgs({
@@ -24,7 +25,7 @@ const { PORT = '4781', HOST } = process.env;
 const media = createMemoryMedia();
 const server = await startServer(
   readSettings({ PORT, HOST, DATA_DIR: dataDir }),
-  { inMemory: true, media },
+  { embedded: await createMemoryDatabase(), media },
 );
 for (const signal of ['SIGINT', 'SIGTERM'])
   process.once(signal, () =>

@@ -9,7 +9,12 @@ import { openEmbedded } from '../../backend/db/embedded/openEmbedded';
 import { apiClient } from '../support/apiClient';
 import { newFolder, newStorage, serveOn } from '../support/cleanedUp';
 import { expectOneLine } from '../support/expectOneLine';
-import { createSession, sessionBody, tryUpload } from '../support/records';
+import {
+  createSession,
+  sessionBody,
+  tryUpload,
+  uploadPhoto,
+} from '../support/records';
 import { builtCommand, runCommand } from '../support/serverProcess';
 import { expectSharedJob, makeSharedJob } from '../support/sharedJob';
 
@@ -63,6 +68,31 @@ test('the first database is flushed aside and then moved in, and every commit is
 
   await server.kill('SIGTERM');
   expect(await disk.takeLog()).toContain(`fsync ${disk.database}/pg_xact`);
+});
+
+test("an upload's files and folders are flushed before its row, and its row before the reply", async () => {
+  const disk = await watchedDisk();
+  const server = await disk.serve();
+  const owner = await server.signUp();
+  const { id } = await createSession(owner);
+  await disk.takeLog();
+  await uploadPhoto(owner, id);
+
+  const log = await disk.takeLog();
+  const [, staged, stored] = log
+    .find((line) => /^rename/.test(line))
+    .split(' ');
+  const commit = log.findLastIndex((line) => line.includes('/pg_wal/'));
+  expect(log.slice(0, commit)).toEqual(
+    expect.arrayContaining(
+      [
+        join(staged, 'original.jpg'),
+        join(staged, 'thumbnail.jpg'),
+        ...['.', '..', '../..', '../../..'].map((up) => join(stored, up)),
+      ].map((path) => `fsync ${path}`),
+    ),
+  );
+  expect(log[commit]).toMatch(/^fsync/);
 });
 
 test('a second server is kept out, and kill -9 loses nothing and frees the lock', async () => {

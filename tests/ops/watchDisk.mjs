@@ -5,7 +5,7 @@ import fs from 'node:fs';
 import { syncBuiltinESMExports } from 'node:module';
 
 const { DISK_LOG, FREE_BYTES_FILE } = process.env;
-const real = { ...fs, rename: fs.promises.rename, statfs: fs.promises.statfs };
+const real = { ...fs, promises: { ...fs.promises } };
 const paths = new Map();
 
 const record = (line) => DISK_LOG && real.appendFileSync(DISK_LOG, `${line}\n`);
@@ -27,6 +27,24 @@ fs.fsyncSync = (descriptor) => {
   record(`fsync ${paths.get(descriptor)}`);
   real.fsyncSync(descriptor);
 };
+fs.open = (path, ...rest) => {
+  const done = rest.pop();
+  real.open(path, ...rest, (error, descriptor) => {
+    paths.set(descriptor, String(path));
+    done(error, descriptor);
+  });
+};
+fs.fsync = (descriptor, done) =>
+  real.fsync(descriptor, (error) => {
+    record(`fsync ${paths.get(descriptor)}`);
+    done(error);
+  });
+fs.promises.open = async (path, ...rest) => {
+  const file = await real.promises.open(path, ...rest);
+  const sync = file.sync.bind(file);
+  file.sync = () => sync().then(() => record(`fsync ${path}`));
+  return file;
+};
 fs.writeSync = (descriptor, ...rest) => {
   if (paths.get(descriptor)?.includes('pg_wal') && freeBytes() === '0') {
     throw Object.assign(new Error('No space left'), { code: 'ENOSPC' });
@@ -35,7 +53,7 @@ fs.writeSync = (descriptor, ...rest) => {
 };
 fs.promises.rename = (from, to) => {
   record(`rename ${from} ${to}`);
-  return real.rename(from, to);
+  return real.promises.rename(from, to);
 };
-fs.promises.statfs = async (path) => reported(await real.statfs(path));
+fs.promises.statfs = async (path) => reported(await real.promises.statfs(path));
 syncBuiltinESMExports();

@@ -4,7 +4,7 @@ import { fileURLToPath } from 'node:url';
 export const checkout = fileURLToPath(new URL('../..', import.meta.url));
 
 /** Brings these parts of dist/ up to date. */
-export const build = (...parts: ('backend' | 'frontend' | 'app')[]) => {
+export const build = (...parts: string[]) => {
   execFileSync(process.execPath, ['scripts/build.mjs', ...parts], {
     cwd: checkout,
     stdio: 'inherit',

@@ -1,3 +1,3 @@
 import { build } from './build';
 
-export const setup = () => build('frontend');
+export const setup = () => build('frontend', 'database');

@@ -17,7 +17,7 @@ let built = false;
 
 /** The checkout's server, built if it has changed. `node` gets the given options. */
 export const builtCommand = (...nodeOptions: string[]) => {
-  if (!built) build('frontend', 'backend');
+  if (!built) build('frontend', 'database', 'backend');
   built = true;
   return [
     process.execPath,

@@ -4,6 +4,7 @@ import { startServer, type StandIns } from '../../backend/boot/startServer';
 import { readSettings } from '../../backend/config/settings';
 import type { MediaStore } from '../../backend/media/mediaStore';
 import { apiClient, signIn, signUp } from './apiClient';
+import { createMemoryDatabase } from './memoryDatabase';
 import { createTestStorage } from './testStorage';
 
 interface TestServerOptions {
@@ -37,9 +38,12 @@ export const startTestServer = async ({
     logged.push(line);
     if (/^\S+ error:/.test(line)) process.stderr.write(line);
   });
+  const embedded = storage.env.DATABASE_URL
+    ? undefined
+    : await createMemoryDatabase();
   const { url, ...server } = await startInProcess(
     { ...storage.env, ...env },
-    { ...standIns, inMemory: true, log: createLog(logStream) },
+    { ...standIns, embedded, log: createLog(logStream) },
   );
   return {
     url,

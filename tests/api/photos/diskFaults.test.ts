@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { mkdir, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { Writable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
 import sharp from 'sharp';
 import { afterAll, afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { openDiskMedia } from '../../../backend/media/diskMedia';
@@ -36,15 +38,12 @@ const fullDisks = {
   'is below its floor': openDiskMedia(folder, Infinity).stage,
   'fills during the write': async () => {
     const staged = await disk.stage();
-    const write = (size, content) =>
-      staged.write(
-        size,
-        (async function* () {
-          for await (const chunk of content) {
-            yield chunk;
-            await noSpace();
-          }
-        })(),
+    const write = (_size, content) =>
+      pipeline(
+        content,
+        new Writable({
+          write: (_chunk, _encoding, done) => noSpace().catch(done),
+        }),
       );
     return { ...staged, write };
   },
@@ -113,6 +112,8 @@ test('a preview that is finished after its photo was deleted is not kept', async
   });
   await expect.poll(() => addPreview.mock.calls.length).toBe(1);
   await world.owner.delete(`/photos/${id}`);
-  await disk.addPreview(...addPreview.mock.calls[0]);
+  await expect(disk.addPreview(...addPreview.mock.calls[0])).rejects.toThrow(
+    'ENOENT',
+  );
   expect(await mediaFiles(folder)).toEqual([]);
 });

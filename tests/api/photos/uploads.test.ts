@@ -63,6 +63,21 @@ test('stores both files byte for byte, and answers with the photo and its sessio
   );
 });
 
+test('photos of many sizes that arrive together each keep their own bytes', async () => {
+  const placeless = await Promise.all(
+    range(16).map((seed) => tinyJpeg(seed, 100 + ((seed * 370) % 900), 300)),
+  );
+  const motionVideo = Buffer.from('\0\0\0\x18ftypmp42');
+  const stored = await Promise.all(
+    placeless.map(async (jpeg) => {
+      const photo = Buffer.concat([jpeg, motionVideo]);
+      const { urls } = await uploadPhoto(world.owner, session.id, { photo });
+      return (await world.owner.get(urls.original)).bytes;
+    }),
+  );
+  expect(stored.map(sha256)).toEqual(placeless.map(sha256));
+});
+
 test('takes the parts in any order, and a checksum in capitals', async () => {
   const form = await uploadForm();
   form.set('sha256', String(form.get('sha256')).toUpperCase());

@@ -4,7 +4,7 @@ import { eq } from 'drizzle-orm';
 import { afterAll, afterEach, beforeAll } from 'vitest';
 import { photos } from '../../../backend/db/models/photos';
 import { sessions } from '../../../backend/db/models/sessions';
-import { createMemoryMedia } from '../../../backend/media/memoryMedia';
+import { createMemoryMedia } from '../../support/memoryMedia';
 import { testPassword } from '../../support/apiClient';
 import { tinyJpeg } from '../../support/jpegs';
 import { startTestServer } from '../../support/testServer';

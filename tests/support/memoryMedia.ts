@@ -3,7 +3,7 @@ import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { Refusal } from '@work-photos/shared/errors';
 import type { PhotoSize } from '@work-photos/shared/protocol';
-import type { ByteRange, MediaStore } from './mediaStore';
+import type { ByteRange, MediaStore } from '../../backend/media/mediaStore';
 
 type Files = Map<PhotoSize, Buffer>;
 
@@ -50,7 +50,7 @@ export const createMemoryMedia = (): MemoryMedia => {
             Buffer.isBuffer(content) ? content : await buffer(content),
           );
         },
-        read: async (size) => required(files.get(size)),
+        borrow: (size, use) => use(required(files.get(size))),
         store: async () => void stored.set(storageKey, files),
         async discard() {},
       };
