@@ -1,22 +1,17 @@
 import { longEdge } from '@work-photos/shared/limits';
 import { openJpeg, type JpegSource } from './pixelWork';
 
-/**
- * Decoding at half size saves a quarter of the time. sharp chooses it only
- * from three times the target up, so this asks libvips through the file's name.
- */
-const atHalfSizeIfEnough = async (original: JpegSource) => {
-  // libvips finds no options behind a quotation mark.
-  if (typeof original !== 'string' || /['"]/.test(original)) return original;
-  const { width, height } = await openJpeg(original).metadata();
-  const scale = Math.max(width, height) / longEdge.preview;
-  const halves = scale >= 2 && scale < 3 && Math.min(width, height) > 1;
-  return halves ? `${original}[shrink=2]` : original;
-};
+// A phone's takes under 1 kB, but a printer's can outweigh the preview.
+const MAX_KEPT_PROFILE_BYTES = 4096;
 
-// Optimised coding would save a few percent of the bytes, for a quarter more time and more memory.
-export const shrinkToPreview = async (original: JpegSource) =>
-  openJpeg(await atHalfSizeIfEnough(original))
+export const shrinkToPreview = async (original: JpegSource) => {
+  const picture = openJpeg(original);
+  const { space, icc } = await picture.metadata();
+  // Converting every pixel from the phone's colour profile takes several times as long as all the rest.
+  if (space === 'srgb' && icc && icc.length <= MAX_KEPT_PROFILE_BYTES)
+    picture.keepIccProfile();
+  // Optimised coding would save 2% of the bytes, for more time and memory.
+  return picture
     .resize(longEdge.preview, longEdge.preview, {
       fit: 'inside',
       withoutEnlargement: true,
@@ -24,3 +19,4 @@ export const shrinkToPreview = async (original: JpegSource) =>
     })
     .jpeg({ quality: 80, optimiseCoding: false })
     .toBuffer();
+};

@@ -38,7 +38,7 @@ const grain = (seed: number, cell: number, width: number, height: number) => {
     .toBuffer();
 };
 
-/** Detail at every scale, so that it weighs what a phone's photo does: 2 to 3 MB, with a 300 kB preview. */
+/** Like a phone's photo, it has a colour profile and detail at every scale: 2 to 3 MB, with a 300 kB preview. */
 export const realisticJpeg = async (seed = 0, width = 4000, height = 3000) => {
   const [coarse, medium, fine] = await Promise.all(
     [60, 9, 2].map((cell) => grain(seed, cell, width, height)),
@@ -56,6 +56,7 @@ export const realisticJpeg = async (seed = 0, width = 4000, height = 3000) => {
       tint.map((share) => 0.7 + 0.4 * (share % 1)),
       [0, 0, 0],
     )
+    .withIccProfile('p3')
     .jpeg({ quality: 85 })
     .toBuffer();
 };

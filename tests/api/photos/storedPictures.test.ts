@@ -76,6 +76,10 @@ describe('a picture with no location or rotation', async () => {
     ),
     'other XMP': spliced(2, xmp('<a xmp:Rating="5"/>')),
     'a second picture': Buffer.concat([plain, plain]),
+    'the zeroed scan settings that some phones write': Buffer.from(
+      plain.toString('hex').replace(/(ffda000c\w{14})003f00/, '$1000000'),
+      'hex',
+    ),
     'stray bytes between segments': spliced(
       plain.indexOf('ffc0', 0, 'hex'),
       Buffer.from('junk'),
@@ -209,5 +213,21 @@ test.each([
       await tinyJpeg(2, sentWidth, sentHeight),
     );
     expect(await sharp(preview).metadata()).toMatchObject({ width, height });
+  },
+);
+
+test.each([
+  ['p3', true],
+  ['cmyk', false],
+])(
+  'the preview of a picture with a %s profile shows the same colours',
+  async (profile, keepsProfile) => {
+    const photo = await sharp(plain).withIccProfile(profile).jpeg().toBuffer();
+    const { preview } = await roundTrip(photo);
+    const [sent, shown] = await Promise.all([photo, preview].map(pixels));
+    for (const channel of [-3, -2, -1])
+      expect(Math.abs(shown.at(channel) - sent.at(channel))).toBeLessThan(4);
+    const { space, hasProfile } = await sharp(preview).metadata();
+    expect([space, hasProfile]).toEqual(['srgb', keepsProfile]);
   },
 );
