@@ -1,21 +1,11 @@
 import { Refusal } from '@work-photos/shared/errors';
 import { limits } from '@work-photos/shared/limits';
+import { hasAllPixels } from './hasAllPixels';
 import { carriesLocation, withoutMetadata } from './jpegMetadata';
 import { jpegSegments } from './jpegSegments';
 import { inWholeFrameSlot, openJpeg } from './pixelWork';
 
 const TURNED_QUALITY = 92;
-
-// The header alone says nothing of the rest, and a tiny decode reads it all cheaply.
-const decodeSmall = (jpeg: Buffer, failOn: 'warning' | 'truncated') =>
-  openJpeg(jpeg, { failOn }).resize(64, 64, { fit: 'inside' }).raw().toBuffer();
-
-/** Missing pixels are only a warning to the decoder, as are the harmless quirks of some cameras. */
-const decodeWhole = (jpeg: Buffer) =>
-  decodeSmall(jpeg, 'warning').catch((error: unknown) => {
-    if (/premature end/i.test(String(error))) throw error;
-    return decodeSmall(jpeg, 'truncated');
-  });
 
 /**
  * Refuses all but a whole JPEG, and gives the picture to store: the very same
@@ -39,8 +29,9 @@ export const acceptJpeg = async (jpeg: Buffer, name: 'photo' | 'thumbnail') => {
       `The ${name} can have at most ${limits.photoPixels / 1e6} megapixels`,
     );
 
-  const check = () => decodeWhole(jpeg).catch(refuse);
-  await (header.isProgressive ? inWholeFrameSlot(check) : check());
+  const check = () => hasAllPixels(jpeg, layout).catch(refuse);
+  const whole = header.isProgressive ? inWholeFrameSlot(check) : check();
+  if (!(await whole)) refuse();
 
   const { width, height } = header.autoOrient;
   if ((header.orientation ?? 1) === 1) {

@@ -5,7 +5,7 @@ import { realisticJpeg, tinyJpeg } from '../../support/jpegs';
 import { mediaFiles } from '../../support/mediaFiles';
 import { startUpload } from '../../support/partialUpload';
 import { createSession, tryUpload, uploadForm } from '../../support/records';
-import { outcome, withServer } from '../../support/withServer';
+import { outcome, range, withServer } from '../../support/withServer';
 
 const world = withServer();
 const good = await realisticJpeg(1, 800, 600);
@@ -54,6 +54,30 @@ test.each(Object.keys(notJpegs))(
     }
   },
 );
+
+test('refuses a file cut anywhere and given an end marker, while others are being checked', async () => {
+  const frame = good.indexOf('ffc0', 0, 'hex');
+  const wholeFiles = [
+    good,
+    await sharp(good).jpeg({ progressive: true }).toBuffer(),
+    // The decoder warns of these harmless bytes before it meets the cut.
+    Buffer.concat([
+      good.subarray(0, frame),
+      Buffer.from('junk'),
+      good.subarray(frame),
+    ]),
+  ];
+  const replies = wholeFiles.flatMap((whole) =>
+    range(19).map((step) => {
+      const kept = whole.subarray(0, (whole.length * (step + 1)) / 20);
+      const photo = Buffer.concat([kept, whole.subarray(-2)]);
+      return tryUpload(world.owner, sessionId, { photo, thumbnail });
+    }),
+  );
+  expect(new Set((await Promise.all(replies)).map(outcome))).toEqual(
+    new Set(['422 damaged_photo']),
+  );
+});
 
 test('refuses a wrong checksum', async () => {
   const reply = await tryUpload(world.owner, sessionId, {
