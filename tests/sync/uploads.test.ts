@@ -258,6 +258,19 @@ test('a shot that cannot be compressed is kept and holds up no other', async () 
   expect(phone.storage.filesIn('pending')).toHaveLength(1);
 });
 
+test('a thumbnail that a flat battery left empty is made again', async () => {
+  const { phone, sessionId } = await rig.phoneInSession();
+  phone.connected.set(false);
+  await rig.shoot(phone, sessionId, 'a');
+  for (const stored of phone.storage.filesIn('pending'))
+    if (stored.file.part === 'thumbnail') stored.jpeg = Buffer.alloc(0);
+  await rig.relaunch(phone);
+
+  await rig.reconnectInOrder(phone);
+  await world.pass(10 * SECOND);
+  await expectDelivered(phone, ['a']);
+});
+
 test('a confirmation with another checksum deletes nothing', async () => {
   const { phone, sessionId } = await rig.phoneInSession();
   phone.fault = only(isUpload, async (_request, send) => {

@@ -69,6 +69,8 @@ export const uploadPhoto = async (
     await acceptConfirmation(records, photo, reply);
   } catch (error) {
     const code = refusalCode(error);
+    // The fault may lie with the thumbnail alone, so the next attempt gets a new one.
+    if (code === 'damaged_photo') pending.update(photoId, { stage: 'photo' });
     if (code === 'session_deleted') await acceptDeletion(records, sessionId);
     else if (code === 'session_not_found')
       await recreateSession(records, sessionId);
