@@ -21,7 +21,8 @@ export const limits = {
   sameSiteMetres: 75,
 } as const;
 
-export const jpegQuality = 0.85;
+/** A shot is compressed again for upload. At 1 its file doubles, with no visible gain. */
+export const jpegQuality = { shot: 0.95, upload: 0.85 } as const;
 
 /** Pixels on the long edge of each size. */
 export const longEdge = {

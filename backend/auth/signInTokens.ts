@@ -4,7 +4,7 @@ import type { TokenPair } from '@work-photos/shared/schemas/account';
 import { and, eq, gt, lte } from 'drizzle-orm';
 import type { Services } from '../boot/services';
 import { signIns } from '../db/models/signIns';
-import { readSignedToken, signedToken } from './signedToken';
+import { readSignedToken, signedToken, unexpiredSubject } from './signedToken';
 
 const ACCESS_LIFETIME = 15 * MINUTE;
 const IDLE_LIFETIME = 365 * DAY;
@@ -19,10 +19,8 @@ export const issueTokens = (
 });
 
 /** The sign-in that an unexpired access token names, which may have ended since. */
-export const readAccessToken = ({ secret, now }: Services, token: string) => {
-  const access = readSignedToken(secret, 'access', token);
-  return access && access.number > now() ? access.subject : null;
-};
+export const readAccessToken = (services: Services, token: string) =>
+  unexpiredSubject(services, 'access', token);
 
 export const endSignIn = async ({ db, secret }: Services, token: string) => {
   const refresh = readSignedToken(secret, 'refresh', token);

@@ -1,3 +1,4 @@
+import type { Services } from '../boot/services';
 import { isSigned, sign } from './signature';
 
 /** A subject (URL-safe, with no dot) and a whole number, readable by anyone and made only by us. */
@@ -20,4 +21,14 @@ export const readSignedToken = (
   return isSigned(secret, purpose, `${subject}.${number}`, signature.join('.'))
     ? { subject, number: Number(number) }
     : null;
+};
+
+/** For a token whose number is its expiry. Null if it is forged or has expired. */
+export const unexpiredSubject = (
+  { secret, now }: Services,
+  purpose: string,
+  token: string,
+) => {
+  const claim = readSignedToken(secret, purpose, token);
+  return claim && claim.number > now() ? claim.subject : null;
 };

@@ -2,9 +2,9 @@ import { createHash } from 'node:crypto';
 import { crc32 } from 'node:zlib';
 import { Refusal } from '@work-photos/shared/errors';
 import { limits } from '@work-photos/shared/limits';
-import { acceptJpeg } from './acceptJpeg';
+import { acceptJpeg } from './jpeg/acceptJpeg';
 import type { StagedPhoto } from './mediaStore';
-import { inCheckSlot } from './pixelWork';
+import { inCheckSlot } from './jpeg/pixelWork';
 
 const acceptPhoto = (staged: StagedPhoto, sha256: string) =>
   staged.borrow('original', async (sent) => {

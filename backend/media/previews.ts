@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 import type { MediaStore } from './mediaStore';
-import { inWholeFrameSlot } from './pixelWork';
-import { shrinkToPreview } from './shrinkToPreview';
+import { inWholeFrameSlot } from './jpeg/pixelWork';
+import { shrinkToPreview } from './jpeg/shrinkToPreview';
 
 const beingMade = new Map<string, Promise<Buffer | null>>();
 

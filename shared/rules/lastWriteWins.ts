@@ -7,7 +7,7 @@ export interface Stamped {
 }
 
 /** The later write wins. On a tie the greater value does, so that the order of arrival never matters. */
-export const editWins = (edit: Stamped, current: Stamped) =>
+const editWins = (edit: Stamped, current: Stamped) =>
   edit.updatedAt === current.updatedAt
     ? (edit.value ?? '') > (current.value ?? '')
     : edit.updatedAt > current.updatedAt;

@@ -20,7 +20,7 @@ const passwordField = z
   .normalize('NFC')
   .max(limits.passwordMaxLength, 'The password is too long');
 
-export const newPasswordField = passwordField.min(
+const newPasswordField = passwordField.min(
   limits.passwordMinLength,
   `The password must have at least ${limits.passwordMinLength} characters`,
 );

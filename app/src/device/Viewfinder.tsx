@@ -1,11 +1,9 @@
+import { jpegQuality } from '@work-photos/shared/limits';
 import { CameraView } from 'expo-camera';
 import { useImperativeHandle, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { noteShotOwner } from './files/strayShots';
 import type { ViewfinderProps } from './viewfinderProps';
-
-// Photos are compressed again before upload. At 1 the first file doubles, with no visible gain.
-const SHOT_QUALITY = 0.95;
 
 export const Viewfinder = ({
   ref,
@@ -20,7 +18,7 @@ export const Viewfinder = ({
     async takeShot(owner) {
       noteShotOwner(owner);
       const shot = await camera.current?.takePictureAsync({
-        quality: SHOT_QUALITY,
+        quality: jpegQuality.shot,
       });
       return shot?.uri;
     },

@@ -1,3 +1,4 @@
+import { jpegQuality } from '@work-photos/shared/limits';
 import { useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
 import type { ViewfinderProps } from './viewfinderProps';
 
@@ -9,7 +10,10 @@ const copyFrame = async (video: HTMLVideoElement | null) => {
   const canvas = new OffscreenCanvas(video.videoWidth, video.videoHeight);
   canvas.getContext('2d')?.drawImage(video, 0, 0);
   return URL.createObjectURL(
-    await canvas.convertToBlob({ type: 'image/jpeg', quality: 0.95 }),
+    await canvas.convertToBlob({
+      type: 'image/jpeg',
+      quality: jpegQuality.shot,
+    }),
   );
 };
 

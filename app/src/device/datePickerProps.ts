@@ -1,3 +1,5 @@
+import { radius, TOUCH_TARGET } from '../theme/metrics';
+
 /** Dates are calendar days, such as 2027-01-06. */
 export interface DatePickerProps {
   label: string;
@@ -8,9 +10,9 @@ export interface DatePickerProps {
 }
 
 export const dateFieldBox = {
-  minHeight: 48,
+  minHeight: TOUCH_TARGET,
   borderWidth: 1,
-  borderRadius: 6,
+  borderRadius: radius.control,
   paddingLeft: 12,
   paddingRight: 12,
 } as const;

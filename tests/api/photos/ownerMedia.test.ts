@@ -1,8 +1,8 @@
 import { HOUR } from '@work-photos/shared/durations';
 import { ownerMediaPath, photoSizes } from '@work-photos/shared/protocol';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { createMemoryMedia } from '../../support/memoryMedia';
 import { tinyJpeg } from '../../support/jpegs';
+import { createMemoryMedia } from '../../support/memoryMedia';
 import { createSession, uploadPhoto } from '../../support/records';
 import { outcome, withServer } from '../../support/withServer';
 

@@ -19,7 +19,7 @@ export const compressPhoto = async (uri: string, longEdge: number) => {
     }
     const saved = await image.saveAsync({
       format: SaveFormat.JPEG,
-      compress: jpegQuality,
+      compress: jpegQuality.upload,
     });
     return saved.uri;
   } finally {

@@ -44,7 +44,10 @@ export const photoFiles: PhotoFiles = {
     image.close();
     await write(
       to,
-      await canvas.convertToBlob({ type: 'image/jpeg', quality: jpegQuality }),
+      await canvas.convertToBlob({
+        type: 'image/jpeg',
+        quality: jpegQuality.upload,
+      }),
     );
   },
 

@@ -1,5 +1,5 @@
 import { derivedTitle } from '@work-photos/shared/rules/title';
-import { type ChangeOf } from '../records/edits';
+import type { ChangeOf } from '../records/edits';
 import type { Records } from '../records/openRecords';
 
 const asCreated = ({ origin, notes, updatedAt }: ChangeOf<'create'>) => ({

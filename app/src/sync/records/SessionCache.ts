@@ -8,7 +8,7 @@ import { sameJson } from '../equality';
 import { userKey } from '../storage/Install';
 import type { OrderedWriter } from '../storage/OrderedWriter';
 import { Shelf } from '../storage/Shelf';
-import { type Topics } from '../Topics';
+import type { Topics } from '../Topics';
 
 /** `stale` marks a record from before the server was restored from a backup. */
 const cachedSession = sessionSchema
