@@ -25,7 +25,7 @@ test('a new user shares three photos, and they outlive kill -9', async ({
     await allowLocation(page);
     await page.goto(server.url);
     await button(page, 'Create an account').click();
-    await fillAccount(page, ' Dana@Example.com ');
+    await fillAccount(page, ' Owner@Example.com ');
     await button(page, 'Sign up').click();
 
     // Three taps to the first photo.
