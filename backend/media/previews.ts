@@ -1,15 +1,15 @@
 import pLimit from 'p-limit';
 import type { MediaStore } from './mediaStore';
-import { inWholeFrameSlot } from './jpeg/pixelWork';
+import { inDecoderSlot } from './jpeg/pixelWork';
 import { shrinkToPreview } from './jpeg/shrinkToPreview';
 
 const beingMade = new Map<string, Promise<Buffer | null>>();
 
-// The backlog waits here, so that an upload or a viewer is never behind all of it.
-const inBacklog = pLimit(inWholeFrameSlot.concurrency + 1);
+// The backlog waits here, and leaves a decoder free for an upload or a viewer.
+const inBacklog = pLimit(inDecoderSlot.concurrency - 1);
 
 const makePreview = async (media: MediaStore, storageKey: string) => {
-  const preview = await inWholeFrameSlot(async () => {
+  const preview = await inDecoderSlot(async () => {
     try {
       return await shrinkToPreview(media.sourceOf(storageKey, 'original'));
     } catch (error) {

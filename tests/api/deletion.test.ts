@@ -125,6 +125,7 @@ test('a deleted session leaves only ids, and no stale device brings it back', as
     owner.patch(path, { notes: 'Offline', updatedAt: at(9) }),
     owner.delete(`${path}/note-versions/${randomUUID()}`),
     tryUpload(owner, session.id),
+    tryUpload(owner, session.id, { sha256: '0'.repeat(64) }),
   ]);
   expect(new Set(replies.map(outcome))).toEqual(
     new Set(['410 session_deleted']),

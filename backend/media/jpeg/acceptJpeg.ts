@@ -3,7 +3,7 @@ import { limits } from '@work-photos/shared/limits';
 import { hasAllPixels } from './hasAllPixels';
 import { carriesLocation, withoutMetadata } from './jpegMetadata';
 import { jpegSegments } from './jpegSegments';
-import { inWholeFrameSlot, openJpeg } from './pixelWork';
+import { inDecoderSlot, openJpeg } from './pixelWork';
 
 const TURNED_QUALITY = 92;
 
@@ -29,16 +29,15 @@ export const acceptJpeg = async (jpeg: Buffer, name: 'photo' | 'thumbnail') => {
       `The ${name} can have at most ${limits.photoPixels / 1e6} megapixels`,
     );
 
-  const check = () => hasAllPixels(jpeg, layout).catch(refuse);
-  const whole = header.isProgressive ? inWholeFrameSlot(check) : check();
-  if (!(await whole)) refuse();
+  const whole = await inDecoderSlot(hasAllPixels, jpeg, layout).catch(refuse);
+  if (!whole) refuse();
 
   const { width, height } = header.autoOrient;
   if ((header.orientation ?? 1) === 1) {
     const content = carriesLocation(layout) ? withoutMetadata(layout) : jpeg;
     return { content, width, height };
   }
-  const content = await inWholeFrameSlot(() =>
+  const content = await inDecoderSlot(() =>
     openJpeg(jpeg)
       .autoOrient()
       .jpeg({ quality: TURNED_QUALITY, optimiseCoding: false })

@@ -8,8 +8,8 @@ sharp.cache(false);
 /** An upload is read into memory only inside one of these slots, however many wait. */
 export const inCheckSlot = pLimit(2);
 
-/** A preview, a turn or a progressive picture takes 20 to 75 MB at 12 megapixels, so these set the server's peak. */
-export const inWholeFrameSlot = pLimit(4);
+/** Each decoder that has run at once keeps some 60 MB, so these set the server's peak. */
+export const inDecoderSlot = pLimit(5);
 
 /** A file's path or its content. */
 export type JpegSource = string | Buffer;
