@@ -3,8 +3,8 @@ import { crc32 } from 'node:zlib';
 import { Refusal } from '@work-photos/shared/errors';
 import { limits } from '@work-photos/shared/limits';
 import { acceptJpeg } from './jpeg/acceptJpeg';
-import type { StagedPhoto } from './mediaStore';
 import { inCheckSlot } from './jpeg/pixelWork';
+import type { StagedPhoto } from './mediaStore';
 
 const acceptPhoto = (staged: StagedPhoto, sha256: string) =>
   staged.borrow('original', async (sent) => {

@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
-import type { MediaStore } from './mediaStore';
 import { inDecoderSlot } from './jpeg/pixelWork';
 import { shrinkToPreview } from './jpeg/shrinkToPreview';
+import type { MediaStore } from './mediaStore';
 
 const beingMade = new Map<string, Promise<Buffer | null>>();
 

@@ -10,7 +10,6 @@ type Files = Map<PhotoSize, Buffer>;
 export interface MemoryMedia extends MediaStore {
   /** Makes the next uploads fail, by default as on a full disk. */
   failTimes(count: number, error?: Error): void;
-  storageKeys(): string[];
 }
 
 const required = (content: Buffer | undefined) => {
@@ -35,7 +34,6 @@ export const createMemoryMedia = (): MemoryMedia => {
     failTimes(count, error = new Refusal('disk_full')) {
       failures = Array<Error>(count).fill(error);
     },
-    storageKeys: () => [...stored.keys()],
 
     async stage() {
       const failure = failures.pop();
