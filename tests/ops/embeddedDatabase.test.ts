@@ -1,7 +1,6 @@
 import { existsSync } from 'node:fs';
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { PGlite } from '@electric-sql/pglite';
 import { MINUTE } from '@work-photos/shared/durations';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { createLog } from '../../backend/boot/log';
@@ -9,6 +8,7 @@ import { openEmbedded } from '../../backend/db/embedded/openEmbedded';
 import { apiClient } from '../support/apiClient';
 import { newFolder, newStorage, serveOn } from '../support/cleanedUp';
 import { expectOneLine } from '../support/expectOneLine';
+import { createMemoryDatabase } from '../support/memoryDatabase';
 import {
   createSession,
   sessionBody,
@@ -111,7 +111,7 @@ test('a second server is kept out, and kill -9 loses nothing and frees the lock'
 });
 
 test('vacuum and checkpoint run by themselves', async () => {
-  const client = await PGlite.create();
+  const client = await createMemoryDatabase();
   await client.exec('create table notes as select generate_series(1, 500) n');
   const read = async (query: string) => (await client.query(query)).rows[0];
   const checkpoint = () => read('select redo_lsn from pg_control_checkpoint()');

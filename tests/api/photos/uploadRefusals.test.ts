@@ -55,7 +55,7 @@ test.each(Object.keys(notJpegs))(
   },
 );
 
-test('refuses a file cut anywhere and given an end marker, while others are being checked', async () => {
+test('refuses a file cut part-way and given an end marker, while others are being checked', async () => {
   const frame = good.indexOf('ffc0', 0, 'hex');
   const wholeFiles = [
     good,
