@@ -38,7 +38,9 @@ export const deleteAccount = async (services: Services, userId: string) => {
     await transaction.delete(signIns).where(eq(signIns.userId, userId));
     await transaction.delete(links).where(eq(links.ownerId, userId));
   });
-  purgeAccount(services, userId).catch((error) =>
-    services.log.warn('The purge of an account will be tried again', error),
-  );
+  services.running
+    .track(purgeAccount(services, userId))
+    .catch((error) =>
+      services.log.warn('The purge of an account will be tried again', error),
+    );
 };

@@ -36,8 +36,9 @@ const purgeStep = async (tx: Database, userId: string) => {
 
 /** Removes an account whose deletion was asked for. Its row goes last, so the clean-up can resume this. */
 export const purgeAccount = async (services: Services, userId: string) => {
-  const step = () => services.db.transaction((tx) => purgeStep(tx, userId));
-  for (let keys = await step(); keys; keys = await step()) {
+  while (!services.running.isStopping()) {
+    const keys = await services.db.transaction((tx) => purgeStep(tx, userId));
+    if (!keys) return;
     await removeFilesNow(services, keys);
     await setImmediate();
   }

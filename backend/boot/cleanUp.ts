@@ -18,21 +18,18 @@ export const cleanUp = async (services: Services) => {
   await services.media.removeIdleStaging(HOUR);
 };
 
-export const startCleanUp = (services: Services) => {
-  let running: Promise<void> | null = null;
+/** Cleans up now and every few minutes. Returns the way to stop. */
+export const scheduleCleanUp = (services: Services) => {
+  let round: Promise<void> | null = null;
   const run = () => {
-    running ??= cleanUp(services)
+    round ??= services.running
+      .track(cleanUp(services))
       .catch((error: unknown) => {
         services.log.error('The clean-up will try again', error);
       })
-      .finally(() => (running = null));
+      .finally(() => (round = null));
   };
   run();
   const timer = setInterval(run, INTERVAL).unref();
-  return {
-    async stop() {
-      clearInterval(timer);
-      await running;
-    },
-  };
+  return () => clearInterval(timer);
 };

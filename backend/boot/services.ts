@@ -2,6 +2,7 @@ import type { Settings } from '../config/settings';
 import type { Database } from '../db/database';
 import type { MediaStore } from '../media/mediaStore';
 import type { Log } from './log';
+import type { RunningWork } from './runningWork';
 
 /** All that the server's logic may reach. */
 export interface Services {
@@ -14,4 +15,5 @@ export interface Services {
   epoch: string;
   media: MediaStore;
   log: Log;
+  running: RunningWork;
 }

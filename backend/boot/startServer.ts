@@ -3,12 +3,13 @@ import type { Settings } from '../config/settings';
 import { createApp } from '../express/createApp';
 import { openDiskMedia } from '../media/diskMedia';
 import type { MediaStore } from '../media/mediaStore';
-import { startCleanUp } from './cleanUp';
+import { scheduleCleanUp } from './cleanUp';
 import { secretOf } from './installFile';
 import { listen } from './listen';
 import { createLog, type Log } from './log';
 import { openStorage } from './openStorage';
 import { prepareInstall } from './prepareInstall';
+import { createRunningWork } from './runningWork';
 import type { Services } from './services';
 
 /** What the demo and the tests put in place of the real thing. */
@@ -39,15 +40,17 @@ export const startServer = async (
       epoch: install.epoch,
       media: media ?? openDiskMedia(settings.dataDir),
       log,
+      running: createRunningWork(),
     };
     const listener = await listen(createApp(services), settings);
-    const cleanUp = startCleanUp(services);
+    const stopCleanUp = scheduleCleanUp(services);
     return {
       services,
       port: listener.port,
       stop: async () => {
         await listener.close();
-        await cleanUp.stop();
+        stopCleanUp();
+        await services.running.finish();
         await database.close();
       },
     };

@@ -42,8 +42,10 @@ export const authRoutes = (services: Services) =>
       // Answered first, so that the time taken does not tell whether the account exists.
       response.status(202).json({ delivery: byEmail ? 'email' : 'operator' });
       if (byEmail) {
-        mailResetLink(services, email).catch((error) =>
-          services.log.warn('A reset email was not sent', error),
-        );
+        services.running
+          .track(mailResetLink(services, email))
+          .catch((error) =>
+            services.log.warn('A reset email was not sent', error),
+          );
       }
     });

@@ -41,13 +41,15 @@ const takeUpload = async (
 export const photoRoutes = (services: Services) =>
   Router()
     .post('/sessions/:id/photos', async (request, response) => {
-      const added = await takeUpload(services, request, response);
+      const added = await services.running.track(
+        takeUpload(services, request, response),
+      );
       const { passes } = recordRequest(services, response);
       response.status(added.isNew ? 201 : 200).json({
         ...photoReply(added.photo, passes),
         session: sessionReply(added.session, passes),
       });
-      queuePreview(services.media, added.photo.storageKey).catch((error) =>
+      queuePreview(services, added.photo.storageKey).catch((error) =>
         services.log.error('Could not make a preview', error),
       );
     })
@@ -64,12 +66,12 @@ export const photoRoutes = (services: Services) =>
     })
     .delete('/photos/:id', async (_request, response) => {
       const { ownerId, id } = recordRequest(services, response);
-      await deletePhoto(services, ownerId, id);
+      await services.running.track(deletePhoto(services, ownerId, id));
       response.status(204).end();
     })
     .get('/media/:id/:size', async (request, response) => {
       const { id, size } = sizeInPath.parse(request.params);
       const { pass } = passInQuery.parse(request.query);
       const storageKey = await redeemPass(services, pass, id);
-      await sendPhoto(services.media, response, storageKey, size);
+      await sendPhoto(services, response, storageKey, size);
     });

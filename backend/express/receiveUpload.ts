@@ -43,6 +43,8 @@ export const receiveUpload = async (
   response: Response,
   staged: StagedPhoto,
 ) => {
+  // Multer would wait for ever on a request that closed before it began to listen.
+  if (request.socket.destroyed) throw malformed('its sender has left');
   const received = new Set<string>();
   const readForm = multer({
     limits: {

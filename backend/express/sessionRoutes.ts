@@ -46,7 +46,7 @@ export const sessionRoutes = (services: Services) =>
     })
     .delete('/sessions/:id', async (_request, response) => {
       const { ownerId, id } = recordRequest(services, response);
-      await deleteSession(services, ownerId, id);
+      await services.running.track(deleteSession(services, ownerId, id));
       response.status(204).end();
     })
     .get('/sessions/:id/note-versions', async (_request, response) => {

@@ -43,7 +43,7 @@ export const shareDownloads = (services: Services) => {
         const disposition = contentDisposition(file?.name, { type });
         response.set('Content-Disposition', disposition);
       }
-      await sendPhoto(media, response.set(privateHeaders), storageKey, size);
+      await sendPhoto(services, response.set(privateHeaders), storageKey, size);
     })
 
     .get(underLink('photos/(?<id>[^/]+)'), async (request, response) => {

@@ -6,7 +6,7 @@ import { databaseDiskIsFull } from '../disk/freeBytes';
 import { batchByTick } from './batchByTick';
 
 /** Gives a function that counts one view. It neither waits nor throws, so it cannot break a page. */
-export const viewCounter = ({ db, log, settings }: Services) => {
+export const viewCounter = ({ db, log, settings, running }: Services) => {
   const count = batchByTick(async (linkIds: readonly string[]) => {
     // A write to a full disk would stop the embedded database, and every link with it.
     if (await databaseDiskIsFull(settings)) throw new Refusal('disk_full');
@@ -20,6 +20,8 @@ export const viewCounter = ({ db, log, settings }: Services) => {
     return [...linkIds];
   });
   return (linkId: string) => {
-    count(linkId).catch((error) => log.warn('A view was not counted', error));
+    running
+      .track(count(linkId))
+      .catch((error) => log.warn('A view was not counted', error));
   };
 };

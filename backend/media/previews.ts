@@ -1,4 +1,5 @@
 import pLimit from 'p-limit';
+import type { Services } from '../boot/services';
 import { inDecoderSlot } from './jpeg/pixelWork';
 import { shrinkToPreview } from './jpeg/shrinkToPreview';
 import type { MediaStore } from './mediaStore';
@@ -22,16 +23,21 @@ const makePreview = async (media: MediaStore, storageKey: string) => {
   return preview;
 };
 
-/** The stored preview, or one made now. Null when the photo is gone. */
-export const previewOf = async (media: MediaStore, storageKey: string) => {
+/** The stored preview, or one made now. Null when the photo is gone, or the server has closed every connection. */
+export const previewOf = async (
+  { media, running }: Services,
+  storageKey: string,
+) => {
   const stored = await media.read(storageKey, 'preview');
-  if (stored) return stored;
+  if (stored || running.isStopping()) return stored;
   const making =
     beingMade.get(storageKey) ??
-    makePreview(media, storageKey).finally(() => beingMade.delete(storageKey));
+    running
+      .track(makePreview(media, storageKey))
+      .finally(() => beingMade.delete(storageKey));
   beingMade.set(storageKey, making);
   return making;
 };
 
-export const queuePreview = (media: MediaStore, storageKey: string) =>
-  inBacklog(async () => void (await previewOf(media, storageKey)));
+export const queuePreview = (services: Services, storageKey: string) =>
+  inBacklog(async () => void (await previewOf(services, storageKey)));

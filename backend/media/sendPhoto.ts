@@ -2,7 +2,7 @@ import { pipeline } from 'node:stream/promises';
 import { Refusal } from '@work-photos/shared/errors';
 import type { PhotoSize } from '@work-photos/shared/protocol';
 import type { Response } from 'express';
-import type { MediaStore } from './mediaStore';
+import type { Services } from '../boot/services';
 import { previewOf } from './previews';
 
 /** Sets the status and headers, and gives the bytes that they promise; null when there is no body. */
@@ -35,11 +35,12 @@ const answerRange = (response: Response, length: number, etag: string) => {
 
 /** Sends a stored photo to someone who has been found entitled to it. The caller sets the caching. */
 export const sendPhoto = async (
-  media: MediaStore,
+  services: Services,
   response: Response,
   storageKey: string,
   size: PhotoSize,
 ) => {
+  const { media } = services;
   const etag = `"${storageKey.slice(0, 8)}-${size}"`;
   if (size === 'original') {
     const length = await media.lengthOf(storageKey, size);
@@ -54,7 +55,7 @@ export const sendPhoto = async (
 
   // The small sizes go out in one write, which is much faster than a stream.
   const content = await (size === 'preview'
-    ? previewOf(media, storageKey)
+    ? previewOf(services, storageKey)
     : media.read(storageKey, size));
   if (!content) throw new Refusal('photo_not_found');
   const range = answerRange(response, content.length, etag);

@@ -13,6 +13,8 @@ import { createSession, tryUpload, uploadPhoto } from '../../support/records';
 import { outcome, withServer } from '../../support/withServer';
 
 const folder = await mkdtemp(join(tmpdir(), 'work-photos-'));
+// Declared before the server, so that it runs once the server has stopped.
+afterAll(() => rm(folder, { recursive: true }));
 const disk = openDiskMedia(folder);
 const media = { ...disk };
 const world = withServer({ media });
@@ -32,7 +34,6 @@ afterEach(async () => {
   await world.owner.delete(`/sessions/${sessionId}`);
   await expect.poll(() => mediaFiles(folder)).toEqual([]);
 });
-afterAll(() => rm(folder, { recursive: true, maxRetries: 3 }));
 
 const fullDisks = {
   'is below its floor': openDiskMedia(folder, Infinity).stage,
