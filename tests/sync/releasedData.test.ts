@@ -71,7 +71,8 @@ test('what release 0.1.0 stored on a phone opens whole, and its unsent work is s
   phone.connected.set(true);
   await rig.world.settle();
   await rig.signIn(phone, phone.account);
-  expect(await rig.shotsOnServer(phone)).toEqual(['compressed', 'raw']);
+  // This server never had the kept photo, so that is sent too.
+  expect(await rig.shotsOnServer(phone)).toEqual(['compressed', 'kept', 'raw']);
   expect(await rig.sessionsOnServer(phone)).toContainEqual(
     expect.objectContaining(texts[0]),
   );

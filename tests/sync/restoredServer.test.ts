@@ -2,6 +2,7 @@ import { cp, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 import { testPassword } from '../support/apiClient';
+import { tinyJpeg } from '../support/jpegs';
 import { runCommand, startServerProcess } from '../support/serverProcess';
 import { createTestStorage } from '../support/testStorage';
 import { FakePhone } from './support/FakePhone';
@@ -18,7 +19,7 @@ const ways = {
 };
 
 test.each(Object.keys(ways))(
-  'after %s, a phone gives back the sessions and notes made since the backup',
+  'after %s, a phone gives back the sessions, notes and kept photos made since the backup',
   async (way) => {
     const [backUp, restore] = ways[way];
     const storage = await createTestStorage('');
@@ -33,13 +34,13 @@ test.each(Object.keys(ways))(
       await storage.remove();
     });
     const whileStopped = async (step) => {
-      await phone.app.refresh();
+      await phone.app.drain();
       await server.kill('SIGTERM');
       await step();
       server = await startServerProcess({
         env: { DATA_DIR, PORT: String(server.port) },
       });
-      await phone.app.refresh();
+      await phone.app.drain();
     };
     const writeSession = async (address, notes) => {
       const id = await phone.app.sessions.start({
@@ -58,16 +59,49 @@ test.each(Object.keys(ways))(
       );
       return id;
     };
+    const shoot = async (id, name) => {
+      const jpeg = await tinyJpeg();
+      phone.world.now += 1;
+      phone.storage.cameraCache.set(name, { name, jpeg, thumbnail: jpeg });
+      await phone.app.photos.add(id, name);
+      const photo = phone.app.photos.list(id).get().photos.at(-1);
+      await phone.app.photos.setCaption(id, photo.id, name);
+    };
+    const photosOnServer = async (...sessionIds) => {
+      const owner = await server.signIn('owner@example.com');
+      const replies = await Promise.all(
+        sessionIds.map((id) => owner.get(`/sessions/${id}/photos`)),
+      );
+      return replies.map(({ body }) =>
+        body.photos.map(({ id, sha256, takenAt, caption }) => ({
+          id,
+          sha256,
+          takenAt,
+          caption,
+        })),
+      );
+    };
 
     await phone.launch();
     await phone.engine.signUp(server.url, {
       email: 'owner@example.com',
       password: testPassword,
     });
+    await phone.app.setKeepLocalCopy(true);
     const older = await writeSession('Older', 'Before the backup');
+    await shoot(older, 'Roof');
     await whileStopped(() => backUp(DATA_DIR, backup));
     writeNotes(older, 'After the backup');
-    await writeSession('Newer', 'Only on the phone');
+    await shoot(older, 'Gutter');
+    const newer = await writeSession('Newer', 'Only on the phone');
+    await shoot(newer, 'Cellar');
+    await phone.app.drain();
+    const photos = await photosOnServer(older, newer);
+    expect(photos.flat().map(({ caption }) => caption)).toEqual([
+      'Roof',
+      'Gutter',
+      'Cellar',
+    ]);
     await whileStopped(async () => {
       await rm(DATA_DIR, { recursive: true });
       await restore(DATA_DIR, backup);
@@ -83,5 +117,6 @@ test.each(Object.keys(ways))(
     expect(phone.app.sessions.ids().get()).toEqual(
       sessions.map(({ id }) => id),
     );
+    expect(await photosOnServer(older, newer)).toEqual(photos);
   },
 );

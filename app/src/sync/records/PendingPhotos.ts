@@ -17,6 +17,8 @@ export const queueRecord = z.object({
   takenAt: z.string(),
   attempts: z.number(),
   cause: z.string().nullable(),
+  /** A kept copy that is being sent again, and stays kept whatever the setting is now. */
+  wasKept: z.boolean().optional(),
 });
 type QueueRecord = z.infer<typeof queueRecord>;
 
@@ -101,11 +103,11 @@ export class PendingPhotos extends BySession<string, PendingPhoto> {
   }
 
   put(photo: PendingPhoto) {
-    const { photoId, takenAt, attempts, cause } = photo;
+    const { photoId, takenAt, attempts, cause, wasKept } = photo;
     this.set(photoId, photo);
     this.topics.touch('queue', `photos:${photo.sessionId}`);
     return bestEffort(
-      this.shelf.save(photoId, { photoId, takenAt, attempts, cause }),
+      this.shelf.save(photoId, { photoId, takenAt, attempts, cause, wasKept }),
     );
   }
 

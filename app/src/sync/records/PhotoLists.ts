@@ -33,6 +33,8 @@ const KEPT_LISTS = 30;
 export class PhotoLists {
   /** How many screens show each session now. Their lists are never evicted. */
   readonly watchers = new Map<string, number>();
+  /** What was listed before the server lost its newest records. It is not stored. */
+  readonly outdated = new Map<string, ListedPhoto>();
   private readonly lists = new Map<string, PhotoList>();
   private uses = 0;
 
@@ -88,6 +90,13 @@ export class PhotoLists {
 
   removePhoto(sessionId: string, photoId: string) {
     return this.change(sessionId, (list) => list.photos.delete(photoId));
+  }
+
+  /** Drops a list that may be ahead of the server. */
+  outdate(sessionId: string) {
+    for (const photo of this.get(sessionId)?.photos.values() ?? [])
+      this.outdated.set(photo.id, photo);
+    return this.forget(sessionId);
   }
 
   async forget(sessionId: string) {

@@ -1,9 +1,10 @@
 import { toIso } from '@work-photos/shared/durations';
 import type { PhotoFile, PhotoFiles, PhotoPart } from '../../device/ports';
+import { bestEffort } from '../bestEffort';
 import { BySession } from '../storage/BySession';
 import type { Topics } from '../Topics';
 
-interface SavedCopy {
+export interface SavedCopy {
   photoId: string;
   sessionId: string;
   takenAt: string;
@@ -49,6 +50,14 @@ export class SavedCopies extends BySession<string, SavedCopy> {
       await this.files.move({ ...saved, folder: 'pending' }, saved);
     }
     this.show(copy);
+  }
+
+  /** One file moves, so a kill leaves the photo in exactly one of the two folders. Rejects only if it has not moved. */
+  async returnToPending(copy: SavedCopy) {
+    const saved = this.file(copy, 'photo');
+    await this.files.move(saved, { ...saved, folder: 'pending' });
+    this.delete(copy.photoId);
+    await bestEffort(this.files.remove(this.file(copy, 'thumbnail')));
   }
 
   async remove(photoIds: string[]) {

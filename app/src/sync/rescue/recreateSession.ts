@@ -64,5 +64,5 @@ export const recreateSession = async (records: Records, sessionId: string) => {
     endedAt: known?.endedAt ?? null,
   });
   records.cache.remove(sessionId);
-  await records.photoLists.forget(sessionId);
+  await records.photoLists.outdate(sessionId);
 };

@@ -3,11 +3,10 @@ import type { Connection } from '../../api/Connection';
 import { isPause, messageOf, OfflineError } from '../../api/failures';
 import type { RecordCalls } from '../../api/recordCalls';
 import { bestEffort } from '../bestEffort';
-import { isListCurrent } from '../reading/isListCurrent';
 import type { Records } from '../records/openRecords';
 import { EditSender } from './EditSender';
+import { PhotoListPuller } from './PhotoListPuller';
 import { pullChanges } from './pullChanges';
-import { pullPhotoList } from './pullPhotoList';
 
 const WATCHING_INTERVAL = 2.5 * SECOND;
 const IDLE_INTERVAL = 30 * SECOND;
@@ -16,8 +15,7 @@ const TYPING_PAUSE = 0.6 * SECOND;
 /** Sends edits and then pulls, one pass at a time, so that a pull never races an edit's reply. */
 export class SyncLoop {
   readonly sender: EditSender;
-  /** Sessions with kept copies that changed on the server, where a photo may have been deleted. */
-  private readonly copiesToCheck = new Set<string>();
+  private readonly lists: PhotoListPuller;
   private running: Promise<void> | null = null;
   private again = false;
   private stopped = false;
@@ -30,6 +28,7 @@ export class SyncLoop {
     private readonly onCaughtUp: () => Promise<void>,
   ) {
     this.sender = new EditSender(records, api, () => void this.run());
+    this.lists = new PhotoListPuller(records, api);
   }
 
   /** Resolves after a pass that began after this call. Never rejects. */
@@ -83,30 +82,11 @@ export class SyncLoop {
   }
 
   private async pass() {
-    const { saved } = this.records;
     await this.sender.sendAll();
-    const { more, sessionIds } = await pullChanges(this.records, this.api);
-    await bestEffort(saved.load());
-    for (const id of sessionIds)
-      if (saved.inSession(id).length > 0) this.copiesToCheck.add(id);
-    if (!more) await this.onCaughtUp();
-    await this.pullPhotoLists();
-    if (more || this.sender.next() || this.copiesToCheck.size > 0)
+    const page = await pullChanges(this.records, this.api);
+    if (!page.more) await this.onCaughtUp();
+    await this.lists.pullAfter(page);
+    if (page.more || this.sender.next() || this.lists.hasMore)
       this.again = true;
-  }
-
-  private async pullPhotoLists() {
-    const { photoLists } = this.records;
-    // A few at a time, so that a long check holds up no edit.
-    const checks = [...this.copiesToCheck].slice(0, 10);
-    for (const sessionId of new Set([
-      ...photoLists.watchers.keys(),
-      ...photoLists.sessionIds(),
-      ...checks,
-    ])) {
-      if (!isListCurrent(this.records, sessionId))
-        await pullPhotoList(this.records, this.api, sessionId);
-      this.copiesToCheck.delete(sessionId);
-    }
   }
 }

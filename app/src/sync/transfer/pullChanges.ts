@@ -48,7 +48,7 @@ const applyPage = async (records: Records, page: Changes) => {
   if (page.restarted) {
     cache.markStale();
     await Promise.all(
-      photoLists.sessionIds().map((sessionId) => photoLists.forget(sessionId)),
+      photoLists.sessionIds().map((sessionId) => photoLists.outdate(sessionId)),
     );
   }
   await Promise.all(
@@ -83,3 +83,5 @@ export const pullChanges = async (records: Records, api: RecordCalls) => {
   await applyPage(records, page);
   return { more: page.more, sessionIds: page.sessions.map(({ id }) => id) };
 };
+
+export type PulledPage = Awaited<ReturnType<typeof pullChanges>>;

@@ -32,7 +32,8 @@ const acceptConfirmation = async (
   await bestEffort(
     pending.remove(photo.photoId, async () => {
       await recorded;
-      if (currentUser(records).keepLocalCopy) await saved.keep(photo);
+      if (photo.wasKept || currentUser(records).keepLocalCopy)
+        await saved.keep(photo);
     }),
   );
 };
