@@ -108,7 +108,7 @@ test('a deletion whose sender left is finished first', async () => {
 });
 
 test("an account's purge pauses between steps, and the next start finishes it", async () => {
-  for (const _ of range(25))
+  for (let made = 0; made < 25; made += 1)
     await uploadPhoto(owner, (await createSession(owner)).id);
   const removing = stall('remove');
   await owner.delete('/account');
