@@ -2,8 +2,8 @@ services:
   server:
     build: .
     restart: unless-stopped
-    # Uploads in progress get this long to finish.
-    stop_grace_period: 5m
+    # Uploads in progress get five minutes, and then the database is closed.
+    stop_grace_period: 6m
     depends_on:
       database:
         condition: service_healthy

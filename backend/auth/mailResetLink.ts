@@ -1,7 +1,11 @@
+import { SECOND } from '@work-photos/shared/durations';
 import { eq } from 'drizzle-orm';
 import type { Services } from '../boot/services';
 import { users } from '../db/models/users';
 import { resetPath } from './passwordReset';
+
+// A stop waits for mail under way, and nodemailer would bear ten minutes of silence.
+const MAIL_PATIENCE = 30 * SECOND;
 
 /** Sends nothing when no account has the address. */
 export const mailResetLink = async (
@@ -10,7 +14,11 @@ export const mailResetLink = async (
 ) => {
   if (!(await db.$count(users, eq(users.email, email)))) return;
   const { createTransport } = await import('nodemailer');
-  await createTransport(settings.smtpUrl).sendMail({
+  await createTransport({
+    url: settings.smtpUrl,
+    connectionTimeout: MAIL_PATIENCE,
+    socketTimeout: MAIL_PATIENCE,
+  }).sendMail({
     from: settings.mailFrom,
     to: { name: '', address: email },
     subject: 'Reset your Work Photo Organizer password',

@@ -21,10 +21,9 @@ const smtp = new SMTPServer({
 
 let server: TestServer;
 let time = Date.parse('2027-01-06T08:00:00Z');
-beforeAll(async () => {
-  await once(smtp.listen(0, '127.0.0.1'), 'listening');
+const startMailingServer = () => {
   const { port } = smtp.server.address() as AddressInfo;
-  server = await startTestServer({
+  return startTestServer({
     now: () => time,
     env: {
       SMTP_URL: `smtp://127.0.0.1:${port}`,
@@ -32,6 +31,10 @@ beforeAll(async () => {
       PUBLIC_URL: 'https://photos.example.com',
     },
   });
+};
+beforeAll(async () => {
+  await once(smtp.listen(0, '127.0.0.1'), 'listening');
+  server = await startMailingServer();
 });
 afterAll(async () => {
   await server.stop();
@@ -123,4 +126,13 @@ test('the answer is the same for an unknown address and for mail that fails', as
     .toContain('reset email was not sent');
   expect(inbox).toEqual([]);
   expect(server.logged.join()).not.toContain('/reset/');
+});
+
+test('a link that was asked for just before a stop is still mailed', async () => {
+  const stopping = await startMailingServer();
+  const { email } = await stopping.signUp();
+  inbox.length = 0;
+  await stopping.api.post('/auth/reset', { email });
+  await stopping.stop();
+  expect(inbox.map(({ to }) => to)).toEqual([email]);
 });
