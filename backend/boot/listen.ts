@@ -12,6 +12,8 @@ import { rootCause } from '../db/rootCause';
 
 const UPLOAD_GRACE = 5 * MINUTE;
 const DOWNLOAD_GRACE = 5 * SECOND;
+// Node's 511 overflow on a busy server, and the system then drops or resets new connections.
+const WAITING_CONNECTIONS = 4096;
 
 const explain = (error: unknown, port: number) => {
   const { code, message } = rootCause(error);
@@ -58,7 +60,8 @@ export const listen = async (app: RequestListener, settings: Settings) => {
   });
 
   try {
-    await once(server.listen(settings.port, settings.host), 'listening');
+    server.listen(settings.port, settings.host, WAITING_CONNECTIONS);
+    await once(server, 'listening');
   } catch (error) {
     throw new StartFailure(explain(error, settings.port));
   }
