@@ -1,13 +1,9 @@
-import pLimit from 'p-limit';
 import type { Services } from '../boot/services';
-import { inDecoderSlot } from './jpeg/pixelWork';
+import { inBacklogSlot, inDecoderSlot } from './jpeg/pixelWork';
 import { shrinkToPreview } from './jpeg/shrinkToPreview';
 import type { MediaStore } from './mediaStore';
 
 const beingMade = new Map<string, Promise<Buffer | null>>();
-
-// The backlog waits here, and leaves a decoder free for an upload or a viewer.
-const inBacklog = pLimit(inDecoderSlot.concurrency - 1);
 
 const makePreview = async (media: MediaStore, storageKey: string) => {
   const preview = await inDecoderSlot(async () => {
@@ -40,4 +36,4 @@ export const previewOf = async (
 };
 
 export const queuePreview = (services: Services, storageKey: string) =>
-  inBacklog(async () => void (await previewOf(services, storageKey)));
+  inBacklogSlot(async () => void (await previewOf(services, storageKey)));

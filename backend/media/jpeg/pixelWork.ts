@@ -1,6 +1,7 @@
 import { limits } from '@work-photos/shared/limits';
 import pLimit from 'p-limit';
 import sharp, { type SharpOptions } from 'sharp';
+import type { Settings } from '../../config/settings';
 
 // No picture is opened twice, so a cache would only hold memory.
 sharp.cache(false);
@@ -8,8 +9,18 @@ sharp.cache(false);
 /** An upload is read into memory only inside one of these slots, however many wait. */
 export const inCheckSlot = pLimit(2);
 
-/** Each decoder that has run at once keeps some 60 MB, so these set the server's peak. */
-export const inDecoderSlot = pLimit(5);
+// Each decoder that has run at once keeps some 45 MB, which the embedded database cannot spare.
+const DECODERS = { embedded: 4, postgres: 5 };
+
+export const inDecoderSlot = pLimit(DECODERS.embedded);
+
+/** Previews that no one waits for queue here, and leave a decoder free for an upload or a viewer. */
+export const inBacklogSlot = pLimit(DECODERS.embedded - 1);
+
+export const fitDecodersToDatabase = ({ databaseUrl }: Settings) => {
+  inDecoderSlot.concurrency = DECODERS[databaseUrl ? 'postgres' : 'embedded'];
+  inBacklogSlot.concurrency = inDecoderSlot.concurrency - 1;
+};
 
 /** A file's path or its content. */
 export type JpegSource = string | Buffer;
