@@ -19,10 +19,10 @@ const world = withServer();
 let session;
 let filesBefore: string[];
 
-// Previews are made after the reply, so those of an earlier test can appear at any time.
+// Previews are made after the reply, so one, or its draft in staging, can appear at any time.
 const sentFiles = async () =>
   (await mediaFiles(world.server.dataDir)).filter(
-    (path) => !path.endsWith('preview.jpg'),
+    (path) => !/preview\.jpg$|^staging\/[^/]+\.jpg$/.test(path),
   );
 const newFiles = async () =>
   (await sentFiles()).filter((path) => !filesBefore.includes(path));
