@@ -1,14 +1,12 @@
 import { once } from 'node:events';
-import {
-  createServer,
-  type RequestListener,
-  type ServerResponse,
-} from 'node:http';
+import { createServer, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { HOUR, MINUTE, SECOND } from '@work-photos/shared/durations';
+import type { Express } from 'express';
 import type { Settings } from '../config/settings';
 import { StartFailure } from '../config/StartFailure';
 import { rootCause } from '../db/rootCause';
+import { messageClasses } from '../express/messageClasses';
 
 const UPLOAD_GRACE = 5 * MINUTE;
 const DOWNLOAD_GRACE = 5 * SECOND;
@@ -22,8 +20,9 @@ const explain = (error: unknown, port: number) => {
     : `Cannot listen where PORT and HOST say: ${message}.`;
 };
 
-export const listen = async (app: RequestListener, settings: Settings) => {
+export const listen = async (app: Express, settings: Settings) => {
   const server = createServer({
+    ...messageClasses(app),
     // Node's five minutes would cut off a large photo on one bar of signal.
     requestTimeout: 2 * HOUR,
     // Longer than a proxy keeps an idle connection, so that it never reuses a closing one.
