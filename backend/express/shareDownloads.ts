@@ -5,9 +5,9 @@ import { Router, type Request } from 'express';
 import { z } from 'zod';
 import type { Services } from '../boot/services';
 import { archiveName } from '../links/fileNames';
-import { findLiveLink } from '../links/findLiveLink';
 import { issueLinkPass, linkIdOfPass } from '../links/linkPass';
 import { listLinkFiles } from '../links/listLinkFiles';
+import { liveLinkFinder } from '../links/liveLinkFinder';
 import { sharedPhotoFinder } from '../links/sharedPhotoFinder';
 import { TOKEN_PATTERN } from '../links/token';
 import { sendPhoto } from '../media/sendPhoto';
@@ -22,8 +22,10 @@ const underLink = (rest: string) => new RegExp(`^/s/${TOKEN_PATTERN}/${rest}$`);
 export const shareDownloads = (services: Services) => {
   const { db, media } = services;
   const findSharedPhoto = sharedPhotoFinder(services);
+  const linkByToken = liveLinkFinder(services, 'token');
+  const linkById = liveLinkFinder(services, 'id');
   const linkOf = (request: Request) =>
-    findLiveLink(services, tokenInPath.parse(request.params));
+    linkByToken(tokenInPath.parse(request.params).token);
   const storageKeyOf = async (linkId: string, photoId: string) => {
     const storageKey = await findSharedPhoto({ linkId, photoId });
     if (!storageKey) throw new Refusal('link_unavailable');
@@ -37,7 +39,7 @@ export const shareDownloads = (services: Services) => {
       if (!linkId) throw new Refusal('link_unavailable');
       const storageKey = await storageKeyOf(linkId, id);
       if (size === 'original') {
-        const link = await findLiveLink(services, { id: linkId });
+        const link = await linkById(linkId);
         const [file] = await listLinkFiles(db, link, id);
         const type = 'download' in request.query ? 'attachment' : 'inline';
         const disposition = contentDisposition(file?.name, { type });

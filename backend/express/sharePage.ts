@@ -3,8 +3,8 @@ import type { RequestHandler } from 'express';
 import { renderSharePage } from '../../frontend/src/render';
 import type { Services } from '../boot/services';
 import { isVisit } from '../links/isVisit';
+import { linkPageReader } from '../links/linkPageReader';
 import { issueLinkPass } from '../links/linkPass';
-import { readLinkPage } from '../links/readLinkPage';
 import { viewCounter } from '../links/viewCounter';
 import { publicOrigin } from './publicOrigin';
 import { sendPage } from './sendPage';
@@ -12,17 +12,14 @@ import { sendPage } from './sendPage';
 export const sharePage = (
   services: Services,
 ): RequestHandler<{ token: string }> => {
+  const readPage = linkPageReader(services);
   const countView = viewCounter(services);
 
   return async (request, response) => {
     const { token } = request.params;
     // Mail apps add to the query, so anything unexpected there means the first page.
     const after = Number(/^\d{1,4}/.exec(String(request.query.after)) ?? 0);
-    const { link, nextAfter, ...page } = await readLinkPage(
-      services,
-      token,
-      after,
-    );
+    const { link, nextAfter, ...page } = await readPage(token, after);
     const paths = linkPaths(token);
     const [cover] = page.photos;
     const pass = issueLinkPass(services, link.id);

@@ -3,7 +3,7 @@ import type { Database } from '../db/database';
 import { linkPhotos } from '../db/models/links';
 import { photos } from '../db/models/photos';
 import { photoFileName } from './fileNames';
-import type { LiveLink } from './findLiveLink';
+import type { LiveLink } from './liveLinkFinder';
 
 /** A link's photos as files to download, in the order taken; or just the one asked for. */
 export const listLinkFiles = async (

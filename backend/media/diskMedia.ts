@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { createReadStream, createWriteStream } from 'node:fs';
-import { mkdir, readdir, readFile, rename, rm, stat } from 'node:fs/promises';
+import { createReadStream, createWriteStream, readFile } from 'node:fs';
+import { mkdir, readdir, rename, rm, stat } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
+import { promisify } from 'node:util';
 import { Refusal } from '@work-photos/shared/errors';
 import type { PhotoSize } from '@work-photos/shared/protocol';
 import pLimit from 'p-limit';
@@ -16,6 +17,9 @@ import type { FileContent, MediaStore, StagedPhoto } from './mediaStore';
 const FREE_SPACE_FLOOR = 256 * 1024 * 1024;
 
 const fileIn = (folder: string, size: PhotoSize) => join(folder, `${size}.jpg`);
+
+// Takes less of the main thread than the readFile of fs/promises, and every thumbnail is read with it.
+const readWhole = promisify(readFile);
 
 // The large buffer joins an upload's many small chunks into a few writes.
 const writeDurably = (path: string, content: FileContent) =>
@@ -83,7 +87,7 @@ export const openDiskMedia = (
 
   return {
     stage,
-    read: (key, size) => readFile(pathOf(key, size)).catch(unlessMissing),
+    read: (key, size) => readWhole(pathOf(key, size)).catch(unlessMissing),
     sourceOf: (key, size) => pathOf(key, size),
     lengthOf: (key, size) =>
       stat(pathOf(key, size))
