@@ -7,6 +7,7 @@ import type { Settings } from '../config/settings';
 import { StartFailure } from '../config/StartFailure';
 import { rootCause } from '../db/rootCause';
 import { messageClasses } from '../express/messageClasses';
+import { afterAccepting } from './afterAccepting';
 
 const UPLOAD_GRACE = 5 * MINUTE;
 const DOWNLOAD_GRACE = 5 * SECOND;
@@ -47,6 +48,7 @@ export const listen = async (app: Express, settings: Settings) => {
     ).unref();
   };
 
+  const startWork = afterAccepting(server);
   server.on('request', (request, response) => {
     unanswered.add(response);
     if (stopDeadline !== undefined) response.setHeader('Connection', 'close');
@@ -55,7 +57,7 @@ export const listen = async (app: Express, settings: Settings) => {
       unanswered.delete(response);
       closeWhatIsDone();
     });
-    app(request, response);
+    startWork(() => app(request, response));
   });
 
   try {
