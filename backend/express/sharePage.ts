@@ -6,6 +6,7 @@ import { isVisit } from '../links/isVisit';
 import { linkPageReader } from '../links/linkPageReader';
 import { issueLinkPass } from '../links/linkPass';
 import { viewCounter } from '../links/viewCounter';
+import { makeWayForViewer } from '../media/jpeg/pixelWork';
 import { publicOrigin } from './publicOrigin';
 import { sendPage } from './sendPage';
 
@@ -20,6 +21,7 @@ export const sharePage = (
     // Mail apps add to the query, so anything unexpected there means the first page.
     const after = Number(/^\d{1,4}/.exec(String(request.query.after)) ?? 0);
     const { link, nextAfter, ...page } = await readPage(token, after);
+    makeWayForViewer();
     const paths = linkPaths(token);
     const [cover] = page.photos;
     const pass = issueLinkPass(services, link.id);

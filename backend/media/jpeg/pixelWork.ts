@@ -1,3 +1,4 @@
+import { SECOND } from '@work-photos/shared/durations';
 import { limits } from '@work-photos/shared/limits';
 import pLimit from 'p-limit';
 import sharp, { type SharpOptions } from 'sharp';
@@ -17,9 +18,23 @@ export const inDecoderSlot = pLimit(DECODERS.embedded);
 /** Previews that no one waits for queue here, and leave a decoder free for an upload or a viewer. */
 export const inBacklogSlot = pLimit(DECODERS.embedded - 1);
 
+const widenBacklog = () => {
+  inBacklogSlot.concurrency = inDecoderSlot.concurrency - 1;
+};
+
 export const fitDecodersToDatabase = ({ databaseUrl }: Settings) => {
   inDecoderSlot.concurrency = DECODERS[databaseUrl ? 'postgres' : 'embedded'];
-  inBacklogSlot.concurrency = inDecoderSlot.concurrency - 1;
+  widenBacklog();
+};
+
+const FIRST_SCREEN = 2 * SECOND;
+let firstScreenTimer: NodeJS.Timeout | undefined;
+
+/** While a link's first photos load, the backlog keeps to one decoder and leaves the other cores to the client. */
+export const makeWayForViewer = () => {
+  inBacklogSlot.concurrency = 1;
+  clearTimeout(firstScreenTimer);
+  firstScreenTimer = setTimeout(widenBacklog, FIRST_SCREEN).unref();
 };
 
 /** A file's path or its content. */

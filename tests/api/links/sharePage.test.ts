@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { inBacklogSlot } from '../../../backend/media/jpeg/pixelWork';
 import { phone } from '../../support/browser';
 import { addressesIn, createLink, shareSession } from '../../support/links';
 import { at, createSession } from '../../support/records';
@@ -96,6 +97,17 @@ test('a database failure gives a page that says to try again, and logs no token'
   expect(page.body).toContain('Try the same link again');
   expect(server.logged.join()).toContain('Could not serve a link');
   expect(server.logged.join()).not.toContain(link.token);
+});
+
+test('background previews keep to one decoder while a link opens, and no longer', async () => {
+  const { link } = await shareSession(owner, [{}]);
+  const decoders = () => inBacklogSlot.concurrency;
+  await expect.poll(decoders).toBeGreaterThan(1);
+  await server.api.get(`/s/${'x'.repeat(link.token.length)}`);
+  expect(decoders()).toBeGreaterThan(1);
+  await server.api.get(link.url);
+  expect(decoders()).toBe(1);
+  await expect.poll(decoders).toBeGreaterThan(1);
 });
 
 describe('views', () => {
