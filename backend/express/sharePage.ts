@@ -6,7 +6,7 @@ import { isVisit } from '../links/isVisit';
 import { linkPageReader } from '../links/linkPageReader';
 import { issueLinkPass } from '../links/linkPass';
 import { viewCounter } from '../links/viewCounter';
-import { makeWayForViewer } from '../media/jpeg/pixelWork';
+import { makeWayForViewer } from '../media/jpeg/decoderSlots';
 import { publicOrigin } from './publicOrigin';
 import { sendPage } from './sendPage';
 

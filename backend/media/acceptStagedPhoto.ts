@@ -3,7 +3,7 @@ import { crc32 } from 'node:zlib';
 import { Refusal } from '@work-photos/shared/errors';
 import { limits } from '@work-photos/shared/limits';
 import { acceptJpeg } from './jpeg/acceptJpeg';
-import { inCheckSlot } from './jpeg/pixelWork';
+import { inCheckSlot } from './jpeg/decoderSlots';
 import type { StagedPhoto } from './mediaStore';
 
 const acceptPhoto = (staged: StagedPhoto, sha256: string) =>

@@ -1,6 +1,6 @@
 import type { Readable } from 'node:stream';
 import type { PhotoSize } from '@work-photos/shared/protocol';
-import type { JpegSource } from './jpeg/pixelWork';
+import type { JpegSource } from './jpeg/openJpeg';
 
 /** Both ends are included, as in a Range header. */
 export interface ByteRange {

@@ -1,5 +1,5 @@
 import type { Services } from '../boot/services';
-import { inBacklogSlot, inDecoderSlot } from './jpeg/pixelWork';
+import { inBacklogSlot, inDecoderSlot } from './jpeg/decoderSlots';
 import { shrinkToPreview } from './jpeg/shrinkToPreview';
 import type { MediaStore } from './mediaStore';
 

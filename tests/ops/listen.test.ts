@@ -7,9 +7,7 @@ import { readSettings } from '../../backend/config/settings';
 
 /** Serves `answer`, and gives a function that asks on a new connection. */
 const serve = async (answer) => {
-  const app = express().get('/', (request, response) =>
-    answer(request, response),
-  );
+  const app = express().get('/', answer);
   const settings = readSettings({ PORT: '0', HOST: '127.0.0.1' });
   const { port, close } = await listen(app, settings);
   onTestFinished(close);

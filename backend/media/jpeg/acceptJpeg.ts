@@ -1,9 +1,10 @@
 import { Refusal } from '@work-photos/shared/errors';
 import { limits } from '@work-photos/shared/limits';
+import { inDecoderSlot } from './decoderSlots';
 import { hasAllPixels } from './hasAllPixels';
 import { carriesLocation, withoutMetadata } from './jpegMetadata';
 import { jpegSegments } from './jpegSegments';
-import { inDecoderSlot, openJpeg } from './pixelWork';
+import { openJpeg } from './openJpeg';
 
 const TURNED_QUALITY = 92;
 

@@ -1,5 +1,5 @@
 import type { JpegLayout } from './jpegSegments';
-import { openJpeg } from './pixelWork';
+import { openJpeg } from './openJpeg';
 
 /** Reads all of a JPEG cheaply, and fails at the decoder's first warning. */
 export const decodeStrictly = (jpeg: Buffer) =>

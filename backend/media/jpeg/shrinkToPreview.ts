@@ -1,5 +1,5 @@
 import { longEdge } from '@work-photos/shared/limits';
-import { openJpeg, type JpegSource } from './pixelWork';
+import { openJpeg, type JpegSource } from './openJpeg';
 
 // A phone's takes under 1 kB, but a printer's can outweigh the preview.
 const MAX_KEPT_PROFILE_BYTES = 4096;

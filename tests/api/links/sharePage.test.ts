@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { inBacklogSlot } from '../../../backend/media/jpeg/pixelWork';
+import { inBacklogSlot } from '../../../backend/media/jpeg/decoderSlots';
 import { phone } from '../../support/browser';
 import { addressesIn, createLink, shareSession } from '../../support/links';
 import { at, createSession } from '../../support/records';

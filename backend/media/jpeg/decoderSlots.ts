@@ -1,11 +1,6 @@
 import { SECOND } from '@work-photos/shared/durations';
-import { limits } from '@work-photos/shared/limits';
 import pLimit from 'p-limit';
-import sharp, { type SharpOptions } from 'sharp';
 import type { Settings } from '../../config/settings';
-
-// No picture is opened twice, so a cache would only hold memory.
-sharp.cache(false);
 
 /** An upload is read into memory only inside one of these slots, however many wait. */
 export const inCheckSlot = pLimit(2);
@@ -16,7 +11,7 @@ const DECODERS = { embedded: 4, postgres: 5 };
 export const inDecoderSlot = pLimit(DECODERS.embedded);
 
 /** Previews that no one waits for queue here, and leave a decoder free for an upload or a viewer. */
-export const inBacklogSlot = pLimit(DECODERS.embedded - 1);
+export const inBacklogSlot = pLimit(1);
 
 const widenBacklog = () => {
   inBacklogSlot.concurrency = inDecoderSlot.concurrency - 1;
@@ -36,13 +31,3 @@ export const makeWayForViewer = () => {
   clearTimeout(firstScreenTimer);
   firstScreenTimer = setTimeout(widenBacklog, FIRST_SCREEN).unref();
 };
-
-/** A file's path or its content. */
-export type JpegSource = string | Buffer;
-
-export const openJpeg = (jpeg: JpegSource, options?: SharpOptions) =>
-  sharp(jpeg, {
-    failOn: 'truncated',
-    limitInputPixels: limits.photoPixels,
-    ...options,
-  });
